@@ -1,0 +1,1 @@
+module.exports = { name: 'Gửi Xa', slug: 'guixa', scheme: 'guixa', userInterfaceStyle: 'automatic' };
