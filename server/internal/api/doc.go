@@ -1,0 +1,3 @@
+// Package api holds the types and routes that are generated from openapi.yaml.
+// Services take and return these types, so each resource is declared once.
+package api
