@@ -1,0 +1,47 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import type { Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { fontFamilies, MAX_FONT_SCALE, typeScale } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/**
+ * A borderless text input in the app's font. Inside a sheet it registers as the keyboard's target,
+ * which @gorhom/bottom-sheet requires of a custom input before it moves above the keyboard.
+ */
+export function Input({ onFocus, onBlur, style, ...props }: InputProps) {
+  const palette = usePalette();
+  const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
+  return (
+    <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={palette.textMuted}
+      cursorColor={palette.primary}
+      style={[
+        {
+          color: palette.text,
+          fontFamily: fontFamilies.regular,
+          fontSize: typeScale.control.fontSize,
+          outlineStyle: 'solid',
+          outlineWidth: 0,
+        },
+        style,
+      ]}
+      onFocus={(event) => {
+        keyboardState?.set({ ...keyboardState.get(), target: event.nativeEvent.target });
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        if (keyboardState && keyboardState.get().target === event.nativeEvent.target) {
+          keyboardState.set({ ...keyboardState.get(), target: undefined });
+        }
+        onBlur?.(event);
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,143 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationsMs, spacing } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const FULL_HEIGHT = ['100%'];
+const ANIMATION = { duration: durationsMs.normal };
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
+  onClose: () => void;
+  title: string;
+  /** `scroll` fits its padded content. `list` is full height, for a `BottomSheetFlatList`. */
+  body?: 'scroll' | 'list';
+  /** Rendered in a portal: only contexts above `BottomSheetModalProvider` reach it. */
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, onClose, title, body = 'scroll', children }: SheetProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // dismiss() on a modal that is not presented makes its next present() fail.
+  const isPresentedRef = useRef(false);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) return;
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    isPresentedRef.current = true;
+    modal?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      subscription.remove();
+      Keyboard.dismiss();
+      if (isPresentedRef.current) modal?.dismiss();
+      isPresentedRef.current = false;
+    };
+  }, [isOpen]);
+
+  function handleDismiss() {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  const content = (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      className={body === 'list' ? 'flex-1' : 'gap-3 px-4'}
+    >
+      <View className={`flex-row items-center gap-3 ${body === 'list' ? 'px-4 pb-3' : ''}`}>
+        <Text role="heading" variant="heading" className="flex-1">
+          {title}
+        </Text>
+        <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+      </View>
+      {children}
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.screen}
+      enableDynamicSizing={body === 'scroll'}
+      snapPoints={body === 'list' ? FULL_HEIGHT : undefined}
+      keyboardBehavior={body === 'list' ? 'extend' : 'interactive'}
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      backgroundStyle={{ backgroundColor: palette.surface }}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
+      {body === 'list' ? (
+        content
+      ) : (
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom: insets.bottom + spacing.screen }}
+        >
+          {content}
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+// The library's own backdrop, background and handle expose English labels to screen readers.
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View className="pointer-events-none rounded-t-hero" style={style} />;
+}
+
+function Handle() {
+  return (
+    <View className="items-center py-2">
+      <View className="h-[5px] w-9 rounded-full bg-border" />
+    </View>
+  );
+}

@@ -1,0 +1,4 @@
+import type { Translation } from '../Translation';
+import type { booking as source } from '../vi/booking';
+
+export const booking: Translation<typeof source> = {};
