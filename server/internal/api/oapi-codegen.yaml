@@ -1,5 +1,5 @@
 package: api
-output: internal/api/api.gen.go
+output: api.gen.go
 generate:
   models: true
   std-http-server: true

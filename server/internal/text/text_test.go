@@ -1,0 +1,43 @@
+package text_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"golang.org/x/text/unicode/norm"
+
+	"guixa/server/internal/text"
+)
+
+func TestClean_RemovesInvisibleCharacters(t *testing.T) {
+	assert.Equal(t, "lan@example.com", text.Clean("\ufeff\u00a0lan@example\u200b.com "))
+}
+
+func TestClean_ComposesDiacritics(t *testing.T) {
+	assert.Equal(t, "thịt lợn", text.Clean(norm.NFD.String("thịt lợn")))
+}
+
+func TestClean_KeepsLineBreaks(t *testing.T) {
+	assert.Equal(t, "áo\nquần", text.Clean("áo\r\nquần\n"))
+}
+
+func TestCleanLine_CollapsesWhiteSpace(t *testing.T) {
+	assert.Equal(t, "佐藤 花 san", text.CleanLine(" 佐藤\u3000花\n\tsan"))
+}
+
+func TestFold_ReturnsSearchKey(t *testing.T) {
+	for input, expected := range map[string]string{
+		"Ấn Độ":     "an do",
+		"HẢI PHÒNG": "hai phong",
+		"Gießen":    "giessen",
+		"１６９":       "169",
+		"バッグ":       "バッグ",
+		"서울":        "서울",
+	} {
+		assert.Equal(t, expected, text.Fold(input), input)
+	}
+}
+
+func TestEscapeLike_EscapesWildcards(t *testing.T) {
+	assert.Equal(t, `50\%\_a\\`, text.EscapeLike(`50%_a\`))
+}

@@ -1,0 +1,1 @@
+CREATE TABLE customs_rules (country_code text NOT NULL);

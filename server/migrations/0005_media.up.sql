@@ -1,0 +1,1 @@
+CREATE TABLE media (image_path text PRIMARY KEY);

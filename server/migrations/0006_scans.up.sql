@@ -1,0 +1,4 @@
+CREATE TABLE cargo_scans (
+    id uuid PRIMARY KEY,
+    user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE
+);
