@@ -65,9 +65,8 @@ export const common: Translation<typeof source> = {
     other: 'Other goods',
   },
   rule: {
-    authority: 'Authority: {{authority}}',
     source: 'Source:',
-    openSource: 'Open the source at {{site}}',
+    openFailed: 'The link did not open. Visit {{site}} in a browser.',
     unverified: 'Not verified',
     updatedAt: 'Updated {{date}}',
   },

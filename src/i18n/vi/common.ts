@@ -68,9 +68,8 @@ export const common = {
     other: 'Hàng khác',
   },
   rule: {
-    authority: 'Quy định: {{authority}}',
     source: 'Nguồn:',
-    openSource: 'Mở nguồn {{site}}',
+    openFailed: 'Chưa mở được liên kết. Hãy vào {{site}} bằng trình duyệt.',
     unverified: 'Chưa được kiểm chứng',
     updatedAt: 'Cập nhật {{date}}',
   },

@@ -1,8 +1,73 @@
+import type { ErrorCode, FieldErrorCode } from '@/api/generated';
+import type { NumberErrorCode } from '@/domain/parseNumber';
+
+/** Codes that the app raises itself. */
+type ClientErrorCode =
+  NumberErrorCode | 'offline' | 'timeout' | 'invalid_response' | 'unknown' | 'out_of_range';
+
 export const errors = {
   offline: 'Không kết nối được. Hãy kiểm tra mạng rồi thử lại.',
   timeout: 'Chờ lâu quá mà chưa có phản hồi. Hãy thử lại.',
   invalid_response: 'Ứng dụng chưa đọc được dữ liệu. Hãy thử lại hoặc cập nhật ứng dụng.',
   unknown: 'Có trục trặc. Hãy thử lại sau ít phút.',
+  validation_failed: 'Có mục chưa đúng. Hãy kiểm tra lại thông tin đã nhập.',
+  malformed_request: 'Chưa gửi được thông tin. Hãy thử lại hoặc cập nhật ứng dụng.',
+  body_too_large: 'Nội dung dài quá nên chưa gửi được. Hãy bớt lại.',
+  unauthenticated: 'Bạn đã bị đăng xuất. Hãy đăng nhập lại.',
+  forbidden: 'Mục này chỉ dành cho tư vấn viên. Hãy đăng nhập bằng tài khoản tư vấn viên.',
+  not_found: 'Mục này không còn nữa. Hãy quay lại danh sách.',
+  method_not_allowed: 'Ứng dụng đã cũ. Hãy cập nhật rồi thử lại.',
+  invalid_credentials: 'E-mail hoặc mật khẩu chưa đúng. Hãy nhập lại, hoặc nhận mã qua e-mail.',
+  sign_in_rate_limited: 'Bạn đã thử quá nhiều lần. Hãy chờ ít phút rồi thử lại.',
+  code_rate_limited: 'Bạn đã xin mã quá nhiều lần. Hãy dùng mã mới nhất hoặc thử lại sau.',
+  scan_rate_limited:
+    'Bạn đã hết lượt quét trong giờ này. Hãy gõ tên hàng để kiểm tra, hoặc quét lại sau.',
+  message_rate_limited:
+    'Bạn đã hết lượt hỏi trong giờ này. Hãy hỏi lại sau hoặc liên hệ tư vấn viên.',
+  upload_rate_limited: 'Bạn đã gửi quá nhiều ảnh. Hãy thử lại sau.',
+  image_too_large: 'Ảnh nặng quá. Hãy chụp lại hoặc chọn ảnh khác.',
+  image_too_many_pixels: 'Ảnh có kích thước lớn quá. Hãy chụp lại hoặc chọn ảnh khác.',
+  image_unsupported: 'Không đọc được ảnh này. Hãy chọn ảnh JPEG hoặc PNG.',
+  quote_expired: 'Báo giá đã hết hạn. Hãy xem giá mới rồi xác nhận lại.',
+  quote_mismatch: 'Báo giá không khớp với nước nhận. Hãy xem giá mới rồi xác nhận lại.',
+  order_id_conflict:
+    'Đơn này đã được tạo trước đó nên phần vừa sửa chưa được lưu. Hãy liên hệ tư vấn viên để đổi.',
+  order_not_cancellable: 'Đơn này không còn tự huỷ được. Hãy liên hệ tư vấn viên.',
+  status_change_refused:
+    'Không chuyển được sang trạng thái này. Hãy xem lại trạng thái mới nhất của đơn.',
+  id_conflict: 'Chưa gửi được nội dung này. Hãy quay lại và gửi lần nữa.',
+  reply_in_progress: 'AI đang trả lời câu trước. Hãy chờ xong rồi hỏi tiếp.',
+  model_unavailable: 'AI đang bận. Hãy thử lại sau ít phút.',
+  model_timeout: 'AI trả lời lâu quá. Hãy thử lại.',
+  model_incomplete: 'AI dừng giữa chừng nên kết quả chưa đầy đủ. Hãy thử lại.',
+  scan_empty: 'Chưa nhận ra món nào trong ảnh. Hãy bày hàng ra chỗ sáng rồi chụp lại.',
+  interrupted: 'Bị gián đoạn giữa chừng. Hãy thử lại.',
+  mail_unavailable: 'Chưa gửi được e-mail. Hãy thử lại sau ít phút.',
+  storage_unavailable: 'Chưa lưu được ảnh. Hãy thử lại sau ít phút.',
+  service_unavailable: 'Gửi Xa đang tạm gián đoạn. Hãy thử lại sau ít phút.',
+  internal_error: 'Gửi Xa gặp trục trặc. Hãy thử lại sau ít phút.',
+  invalid_characters: 'Có ký tự không dùng được. Hãy xoá rồi gõ lại.',
+  too_small: 'Số này nhỏ quá. Hãy nhập số lớn hơn.',
+  too_large: 'Số này lớn quá. Hãy nhập số nhỏ hơn.',
+  too_many: 'Nhiều quá mức cho phép. Hãy bớt lại.',
+  invalid_email: 'E-mail chưa đúng. Hãy nhập dạng ten@example.com.',
+  email_taken: 'E-mail này đã có tài khoản. Hãy đăng nhập hoặc dùng e-mail khác.',
+  password_too_long: 'Mật khẩu dài quá. Hãy rút ngắn hoặc bớt chữ có dấu.',
+  wrong_password: 'Mật khẩu chưa đúng. Hãy nhập lại.',
+  invalid_code: 'Mã chưa đúng. Hãy nhập 6 số trong e-mail mới nhất.',
+  expired_code: 'Mã đã hết hạn. Hãy xin mã mới.',
+  invalid_phone: 'Số điện thoại chưa đúng với quốc gia này. Hãy kiểm tra lại.',
+  invalid_postcode: 'Mã bưu chính chưa đúng với quốc gia này. Hãy kiểm tra lại.',
+  invalid_url: 'Hãy nhập liên kết bắt đầu bằng https://.',
+  invalid_hs_code: 'Mã HS chưa đúng. Hãy kiểm tra lại các chữ số hoặc để trống.',
+  unknown_country: 'Hãy chọn một quốc gia trong danh sách.',
+  origin_country: 'Hãy chọn nước nhận khác Việt Nam.',
+  not_origin_country: 'Hãy nhập địa chỉ gửi ở Việt Nam.',
+  duplicate_address: 'Địa chỉ này đã được lưu rồi. Hãy dùng địa chỉ có sẵn.',
+  mode_unavailable: 'Dịch vụ này chưa có cho nước nhận. Hãy chọn dịch vụ khác.',
+  scan_not_done: 'Lần quét này chưa xong. Hãy quét lại hoặc bỏ đính kèm.',
+  scan_destination_mismatch: 'Lần quét này dành cho nước khác. Hãy quét lại hoặc bỏ đính kèm.',
+  transit_range_inverted: 'Số ngày tối thiểu lớn hơn tối đa. Hãy sửa lại.',
   required: 'Hãy điền mục này.',
   invalid: 'Thông tin chưa đúng. Hãy kiểm tra lại.',
   too_long: 'Nội dung dài quá. Hãy viết ngắn lại.',
@@ -10,4 +75,4 @@ export const errors = {
   out_of_range: 'Số này nằm ngoài mức cho phép. Hãy kiểm tra lại.',
   invalid_number: 'Số chưa đúng. Hãy kiểm tra chữ số, dấu chấm và dấu phẩy.',
   ambiguous_number: 'Số này dễ hiểu nhầm: 1.000 là 1 hay 1000? Hãy nhập như 1, 1,5 hoặc 1000.',
-} as const;
+} as const satisfies Record<ErrorCode | FieldErrorCode | ClientErrorCode, string>;

@@ -1,0 +1,87 @@
+import { openURL } from 'expo-linking';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { CheckedItem } from '@/api/generated';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { RowContent } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { showToast } from '@/components/ui/Toast';
+import { formatDate } from '@/domain/formatDate';
+import { getSiteName } from '@/domain/webUrl';
+import { useLanguage } from '@/i18n/useLanguage';
+
+import { categoryIcons } from './categoryIcons';
+import { VerdictChip } from './VerdictChip';
+
+export function CheckedItemCard({ item }: { item: CheckedItem }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const category = t(`category.${item.category}`);
+  const ruleDetails = [
+    item.source_url ? item.authority : t('rule.unverified'),
+    item.rule_updated_at &&
+      t('rule.updatedAt', { date: formatDate(item.rule_updated_at, language) }),
+  ].filter(Boolean);
+
+  return (
+    <Card className="gap-2">
+      <View accessible>
+        <RowContent
+          leading={<IconTile icon={categoryIcons[item.category]} />}
+          title={item.name}
+          subtitle={item.quantity ? `${category} · ×${item.quantity}` : category}
+          trailing={<VerdictChip verdict={item.verdict} />}
+        />
+      </View>
+      {item.note ? <Text variant="caption">{item.note}</Text> : null}
+      <View>
+        {ruleDetails.length > 0 && (
+          <Text variant="badge" weight="regular" color="textMuted">
+            {ruleDetails.join(' · ')}
+          </Text>
+        )}
+        {item.source_url ? <SourceLink url={item.source_url} /> : null}
+      </View>
+    </Card>
+  );
+}
+
+/** Names the linked site, which is often not the authority that made the rule. */
+function SourceLink({ url }: { url: string }) {
+  const { t } = useTranslation();
+  const site = getSiteName(url);
+  if (!site) return null;
+
+  function openSource() {
+    openURL(url).catch(() =>
+      showToast({ tone: 'danger', message: t('rule.openFailed', { site }) }),
+    );
+  }
+
+  return (
+    <Pressable
+      role="link"
+      aria-label={`${t('rule.source')} ${site}`}
+      onPress={openSource}
+      className="-my-2.5 min-h-11 flex-row items-center gap-1 active:opacity-60"
+    >
+      <Text variant="caption" color="textMuted">
+        {t('rule.source')}
+      </Text>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color="primary"
+        numberOfLines={1}
+        className="shrink"
+      >
+        {site}
+      </Text>
+      <Icon icon={ExternalLink} color="primary" size={13} />
+    </Pressable>
+  );
+}
