@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { cleanText } from './text';
 
 export type NumberErrorCode = 'required' | 'invalid_number' | 'ambiguous_number';
@@ -48,4 +50,14 @@ export function parseVnd(input: string): ParsedNumber {
     return convertToNumber(removeNonDigits(text));
   }
   return { ok: false, code: 'invalid_number' };
+}
+
+/** Adapts `parseNumber` to a form field's schema. The issue's message is the error code. */
+export function createNumberSchema(parseNumber: (input: string) => ParsedNumber) {
+  return z.string().transform((input, context) => {
+    const result = parseNumber(input);
+    if (result.ok) return result.value;
+    context.addIssue({ code: 'custom', message: result.code });
+    return z.NEVER;
+  });
 }

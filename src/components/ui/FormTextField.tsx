@@ -1,6 +1,6 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
-import { translateError } from '@/i18n/translateError';
+import { translateFieldError } from '@/i18n/translateError';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -36,7 +36,7 @@ export function FormTextField<Values extends FieldValues, Output>({
         onChangeText?.(text);
       }}
       onBlur={onBlur}
-      error={errorCode && (errorMessages?.[errorCode] ?? translateError(errorCode))}
+      error={errorCode && (errorMessages?.[errorCode] ?? translateFieldError(fieldState.error))}
       {...textFieldProps}
     />
   );

@@ -33,6 +33,12 @@ export const common: Translation<typeof source> = {
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
   },
+  limit: {
+    too_short: 'Enter at least {{limit}} characters.',
+    too_long: 'Enter at most {{limit}} characters.',
+    too_small: 'Enter {{limit}} or more.',
+    too_large: 'Enter {{limit}} or less.',
+  },
   country: {
     placeholder: 'Choose a country',
     search: 'Search countries',

@@ -36,6 +36,12 @@ export const common = {
     increase: 'Tăng {{label}}',
     decrease: 'Giảm {{label}}',
   },
+  limit: {
+    too_short: 'Hãy nhập ít nhất {{limit}} ký tự.',
+    too_long: 'Hãy nhập tối đa {{limit}} ký tự.',
+    too_small: 'Hãy nhập từ {{limit}} trở lên.',
+    too_large: 'Hãy nhập không quá {{limit}}.',
+  },
   country: {
     placeholder: 'Chọn quốc gia',
     search: 'Tìm quốc gia',
