@@ -63,9 +63,9 @@ describe('PaginatedList', () => {
     expect(screen.getByRole('progressbar', { name: 'Đang tải' })).toBeOnTheScreen();
   });
 
-  test('shows the network error when the first page is paused', () => {
+  test('shows the offline error when the first page is paused', () => {
     renderList({ isPending: true, isPaused: true });
-    expect(screen.getByText(errors.network)).toBeOnTheScreen();
+    expect(screen.getByText(errors.offline)).toBeOnTheScreen();
   });
 
   test('shows the empty state for a loaded list without items', () => {
@@ -74,7 +74,7 @@ describe('PaginatedList', () => {
   });
 
   test('keeps cached items when a refresh fails', async () => {
-    renderList({ error: 'network' }, ['cached item']);
+    renderList({ error: 'offline' }, ['cached item']);
     expect(await screen.findByText('cached item')).toBeOnTheScreen();
   });
 });

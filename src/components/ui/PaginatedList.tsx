@@ -57,7 +57,7 @@ export function PaginatedList<Item>({
 
   function renderPlaceholder() {
     if (query.error || (query.isPending && query.isPaused)) {
-      return <ErrorState error={query.error ?? 'network'} onRetry={() => void query.refetch()} />;
+      return <ErrorState error={query.error ?? 'offline'} onRetry={() => void query.refetch()} />;
     }
     return query.isPending ? skeleton : empty;
   }

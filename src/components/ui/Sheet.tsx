@@ -89,6 +89,8 @@ export function Sheet({ isOpen, onClose, title, body = 'scroll', children }: She
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top + spacing.screen}
       enableDynamicSizing={body === 'scroll'}
       snapPoints={body === 'list' ? FULL_HEIGHT : undefined}

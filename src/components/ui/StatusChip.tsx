@@ -17,7 +17,7 @@ export function StatusChip({ label, tone = 'neutral', icon }: StatusChipProps) {
   const { foreground, background } = toneColors[tone];
   return (
     <View
-      className="max-w-full flex-row items-center gap-1 rounded-tile px-2.5 py-0.5"
+      className="max-w-full flex-row items-center gap-1 rounded-tile px-2 py-0.5"
       style={{ backgroundColor: palette[background] }}
     >
       {icon && <Icon icon={icon} color={foreground} size={13} />}

@@ -2,7 +2,7 @@ import type { Translation } from '../Translation';
 import type { errors as source } from '../vi/errors';
 
 export const errors: Translation<typeof source> = {
-  network: 'No connection. Check your network and try again.',
+  offline: 'No connection. Check your network and try again.',
   timeout: 'That took too long. Try again.',
   invalid_response: 'The app could not read the reply. Try again or update the app.',
   unknown: 'Something went wrong. Try again in a few minutes.',

@@ -82,7 +82,7 @@ export const common = {
   prohibitedBanner: {
     title_one: 'Có {{count}} món bị cấm gửi đi {{country}}',
     title_other: 'Có {{count}} món bị cấm gửi đi {{country}}',
-    message_one: 'Hãy bỏ món này ra trước khi đóng thùng.',
-    message_other: 'Hãy bỏ các món này ra trước khi đóng thùng.',
+    message_one: 'Hãy bỏ món bị cấm ra trước khi đóng thùng.',
+    message_other: 'Hãy bỏ món bị cấm ra trước khi đóng thùng.',
   },
 } as const;

@@ -2,10 +2,10 @@ import type { ErrorCode, FieldErrorCode } from '@/api/generated';
 import type { NumberErrorCode } from '@/domain/parseNumber';
 
 /** Codes that the app raises itself. */
-type ClientErrorCode = NumberErrorCode | 'network' | 'timeout' | 'invalid_response' | 'unknown';
+type ClientErrorCode = NumberErrorCode | 'offline' | 'timeout' | 'invalid_response' | 'unknown';
 
 export const errors = {
-  network: 'Không kết nối được. Hãy kiểm tra mạng rồi thử lại.',
+  offline: 'Không kết nối được. Hãy kiểm tra mạng rồi thử lại.',
   timeout: 'Chờ lâu quá mà chưa có phản hồi. Hãy thử lại.',
   invalid_response: 'Ứng dụng chưa đọc được dữ liệu. Hãy thử lại hoặc cập nhật ứng dụng.',
   unknown: 'Có trục trặc. Hãy thử lại sau ít phút.',
