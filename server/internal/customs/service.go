@@ -1,11 +1,19 @@
 // Package customs decides what may be sent to a destination.
+// README.md describes the bundled tables and how typed text is parsed.
 package customs
+
+//go:generate go tool -modfile=../../tools/go.mod sqlc generate
 
 import (
 	"context"
+	"fmt"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+
+	"guixa/server/internal/api"
+	"guixa/server/internal/customs/customsdb"
+	"guixa/server/internal/text"
 )
 
 // Dependencies are the collaborators of a Service.
@@ -14,15 +22,77 @@ type Dependencies struct {
 	Now  func() time.Time
 }
 
-// Service implements the package's use cases.
+// Service checks goods against the stored rules, and lets staff maintain them.
+// Each check reads its rules in one query, so an edit applies on every replica at once.
 type Service struct {
-	deps Dependencies
+	deps    Dependencies
+	queries *customsdb.Queries
 }
 
 // NewService returns a Service that uses deps.
 func NewService(deps Dependencies) *Service {
-	return &Service{deps: deps}
+	return &Service{deps: deps, queries: customsdb.New(deps.Pool)}
 }
 
-// ImportBundledRules adds the bundled rules that the database has never held.
-func (s *Service) ImportBundledRules(ctx context.Context) error { return nil }
+// ModelItem is an item as the model classified it. Its fields are untrusted, and may be empty or outside their enums.
+type ModelItem struct {
+	Name     string
+	ItemKind string
+	Category api.Category
+	Verdict  api.Verdict
+	Note     string
+	Quantity int
+}
+
+// CheckText returns a finding for each item that a typed description names, in the order of the text.
+func (s *Service) CheckText(ctx context.Context, destinationCode, description string) ([]Finding, error) {
+	return s.checkItems(ctx, destinationCode, parseItems(description))
+}
+
+// CheckModelItem cross-checks the model's verdict against the rules for its category, its kind and the kinds in its name.
+func (s *Service) CheckModelItem(ctx context.Context, destinationCode string, modelItem ModelItem) (Finding, error) {
+	findings, err := s.checkItems(ctx, destinationCode, []item{convertModelItem(modelItem)})
+	if err != nil {
+		return Finding{}, err
+	}
+	return findings[0], nil
+}
+
+func convertModelItem(modelItem ModelItem) item {
+	converted := item{name: text.CleanLine(modelItem.Name), quantity: max(modelItem.Quantity, 0), category: api.CategoryOther}
+	if modelItem.Category.Valid() {
+		converted.category = modelItem.Category
+	}
+	if kind, isKnown := getCatalog().kindsByID[modelItem.ItemKind]; isKnown {
+		converted.addKinds(kind)
+	}
+	for _, named := range parseItems(modelItem.Name) {
+		converted.addKinds(named.kinds...)
+	}
+	converted.minimum = consultantRule
+	if modelItem.Verdict.Valid() {
+		note := text.Clean(modelItem.Note)
+		converted.minimum = rule{Verdict: modelItem.Verdict, NoteVi: note, NoteEn: note}
+	}
+	return converted
+}
+
+func (s *Service) checkItems(ctx context.Context, destinationCode string, items []item) ([]Finding, error) {
+	parameters := customsdb.ListApplicableRulesParams{DestinationCode: destinationCode}
+	for _, checked := range items {
+		parameters.Categories = append(parameters.Categories, string(checked.category))
+		for _, kind := range checked.kinds {
+			parameters.ItemKinds = append(parameters.ItemKinds, kind.id)
+			parameters.Categories = append(parameters.Categories, string(kind.category))
+		}
+	}
+	rules, err := s.queries.ListApplicableRules(ctx, parameters)
+	if err != nil {
+		return nil, fmt.Errorf("list customs rules for %s: %w", destinationCode, err)
+	}
+	findings := make([]Finding, len(items))
+	for index, checked := range items {
+		findings[index] = decideVerdict(checked, rules)
+	}
+	return findings, nil
+}

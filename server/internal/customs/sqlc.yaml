@@ -9,6 +9,7 @@ sql:
         out: customsdb
         sql_package: pgx/v5
         emit_empty_slices: true
+        emit_json_tags: true
         emit_pointers_for_null_types: true
         omit_unused_structs: true
         initialisms: [id, url, vnd]
@@ -17,3 +18,5 @@ sql:
           - { db_type: uuid, nullable: true, go_type: github.com/google/uuid.NullUUID }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - { column: customs_rules.category, go_type: guixa/server/internal/api.Category }
+          - { column: customs_rules.verdict, go_type: guixa/server/internal/api.Verdict }

@@ -1,0 +1,53 @@
+package customs
+
+import (
+	"strings"
+	"sync"
+
+	"guixa/server/internal/api"
+)
+
+// itemKind is a row of item_kinds.csv.
+type itemKind struct {
+	id         string
+	category   api.Category
+	nameVi     string
+	nameEn     string
+	synonymsVi []string
+	synonymsEn []string
+	hsCode     string
+}
+
+type catalog struct {
+	kinds     []*itemKind
+	kindsByID map[string]*itemKind
+}
+
+var getCatalog = sync.OnceValue(func() catalog {
+	loaded := catalog{kindsByID: map[string]*itemKind{}}
+	for _, row := range mustReadTable("item_kinds.csv") {
+		kind := &itemKind{
+			id:         row["item_kind"],
+			category:   api.Category(row["category"]),
+			nameVi:     row["name_vi"],
+			nameEn:     row["name_en"],
+			synonymsVi: strings.Split(row["synonyms_vi"], "|"),
+			synonymsEn: strings.Split(row["synonyms_en"], "|"),
+			hsCode:     row["hs_code"],
+		}
+		loaded.kinds = append(loaded.kinds, kind)
+		loaded.kindsByID[kind.id] = kind
+	}
+	return loaded
+})
+
+// ListItemKinds returns every item kind, named in language.
+func ListItemKinds(language api.Language) []api.ItemKind {
+	kinds := getCatalog().kinds
+	listed := make([]api.ItemKind, len(kinds))
+	for index, kind := range kinds {
+		name := selectTranslation(language, kind.nameVi, kind.nameEn)
+		listed[index] = api.ItemKind{ItemKind: kind.id, Name: name, Category: kind.category}
+	}
+	return listed
+}

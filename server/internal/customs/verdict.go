@@ -1,0 +1,101 @@
+package customs
+
+import (
+	"slices"
+
+	"guixa/server/internal/api"
+	"guixa/server/internal/customs/customsdb"
+)
+
+// rule is a category rule, an item rule, or a verdict that no stored rule backs, which has no Scope.
+type rule = customsdb.CustomsRule
+
+// allDestinations is the Scope of the item rules that apply to every destination.
+const allDestinations = "all"
+
+// consultantRule stands in for a missing category rule.
+var consultantRule = rule{
+	Verdict: api.VerdictRestricted,
+	NoteVi:  "Hãy hỏi tư vấn viên trước khi gửi.",
+	NoteEn:  "check with consultant",
+}
+
+var verdictStrictness = map[api.Verdict]int{api.VerdictAllowed: 1, api.VerdictRestricted: 2, api.VerdictProhibited: 3}
+
+// item is one kind of goods that awaits a verdict.
+type item struct {
+	name     string
+	quantity int
+	category api.Category
+	// kinds starts with what the item is; the others are what it contains or is made of.
+	kinds []*itemKind
+	// minimum is the verdict that the item has before any rule applies: the model's, or that of an unknown item.
+	minimum rule
+}
+
+func (i *item) addKinds(kinds ...*itemKind) {
+	for _, kind := range kinds {
+		if !slices.Contains(i.kinds, kind) {
+			i.kinds = append(i.kinds, kind)
+		}
+	}
+}
+
+// decideVerdict returns the strictest of the item's minimum and the rules that apply to it; on a tie, the most specific.
+// rules holds rules of one destination and of allDestinations.
+func decideVerdict(checked item, rules []rule) Finding {
+	// Candidates are in descending specificity, and MaxFunc returns the first maximum.
+	candidates := append(listItemRules(checked, rules), listCategoryRules(checked, rules)...)
+	deciding := slices.MaxFunc(append(candidates, checked.minimum), func(a, b rule) int {
+		return verdictStrictness[a.Verdict] - verdictStrictness[b.Verdict]
+	})
+	finding := Finding{
+		Name:          checked.name,
+		Category:      checked.category,
+		Verdict:       deciding.Verdict,
+		NoteVi:        deciding.NoteVi,
+		NoteEn:        deciding.NoteEn,
+		Authority:     deciding.Authority,
+		SourceURL:     deciding.SourceURL,
+		RuleUpdatedAt: deciding.UpdatedAt,
+		Quantity:      checked.quantity,
+	}
+	if len(checked.kinds) > 0 {
+		decidingIndex := slices.IndexFunc(checked.kinds, func(kind *itemKind) bool { return kind.id == deciding.ItemKind })
+		kind := checked.kinds[max(decidingIndex, 0)]
+		finding.ItemKind, finding.DescriptionEn, finding.HSCode = kind.id, kind.nameEn, kind.hsCode
+	}
+	return finding
+}
+
+// listItemRules returns, for each kind of the item, the destination's rule and then the rule for all destinations.
+func listItemRules(checked item, rules []rule) []rule {
+	var applicable []rule
+	for _, kind := range checked.kinds {
+		for _, isGlobal := range []bool{false, true} {
+			applicable = appendRule(applicable, rules, func(r rule) bool {
+				return r.ItemKind == kind.id && (r.Scope == allDestinations) == isGlobal
+			})
+		}
+	}
+	return applicable
+}
+
+// listCategoryRules returns the rule of the item's category, or consultantRule, and those of its kinds' categories.
+func listCategoryRules(checked item, rules []rule) []rule {
+	applicable := appendRule(nil, rules, func(r rule) bool { return r.Category == checked.category })
+	if len(applicable) == 0 {
+		applicable = []rule{consultantRule}
+	}
+	for _, kind := range checked.kinds {
+		applicable = appendRule(applicable, rules, func(r rule) bool { return r.Category == kind.category })
+	}
+	return applicable
+}
+
+func appendRule(applicable, rules []rule, isApplicable func(rule) bool) []rule {
+	if index := slices.IndexFunc(rules, isApplicable); index >= 0 {
+		return append(applicable, rules[index])
+	}
+	return applicable
+}
