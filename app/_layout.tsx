@@ -1,18 +1,68 @@
 import '../global.css';
+import '@/theme/registerClassNames';
 
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { Stack } from 'expo-router';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ErrorScreen } from '@/components/ui/ErrorScreen';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { ScreenBannerContext } from '@/components/ui/ScreenBannerContext';
+import { ToastHost } from '@/components/ui/Toast';
+import { probeServer, useIsOffline } from '@/features/connectivity/connectivity';
+import { queryClient } from '@/features/query/queryClient';
+import { useSession } from '@/features/session/session';
+import { useAppStartup } from '@/features/session/useAppStartup';
+import { useNavigationTheme } from '@/theme/navigationTheme';
+
+void SplashScreen.preventAutoHideAsync();
+
+const offlineBanner = <OfflineBanner onRetry={probeServer} />;
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+  return <ErrorScreen retry={retry} />;
+}
+
 export default function RootLayout() {
+  const isReady = useAppStartup();
+  const isSignedIn = useSession((state) => state.user !== null);
+  const isOffline = useIsOffline();
+  const theme = useNavigationTheme();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  // The navigator mounts after the session is restored, so its guards keep a deep link.
+  if (!isReady) return null;
+
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <BottomSheetModalProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-        </BottomSheetModalProvider>
-      </KeyboardProvider>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider value={theme}>
+          <KeyboardProvider>
+            <BottomSheetModalProvider>
+              <ScreenBannerContext value={isOffline ? offlineBanner : null}>
+                <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+                  <Stack.Protected guard={isSignedIn}>
+                    <Stack.Screen name="(app)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={!isSignedIn}>
+                    <Stack.Screen name="(auth)" />
+                  </Stack.Protected>
+                </Stack>
+              </ScreenBannerContext>
+            </BottomSheetModalProvider>
+            <ToastHost />
+            <StatusBar style="auto" />
+          </KeyboardProvider>
+        </ThemeProvider>
+      </QueryClientProvider>
     </GestureHandlerRootView>
   );
 }

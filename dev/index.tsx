@@ -1,7 +1,33 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { Asset } from 'expo-asset';
 
 import { AppRoot } from '@/AppRoot';
+import { photos } from '@/device/adapters/photos';
+import type { HtmlDocument, Services } from '@/device/services';
 
-registerRootComponent(AppRoot);
+import { createFakeServices } from './fakes/services';
+
+const fakeServices = createFakeServices({
+  samplePhoto: {
+    uri: Asset.fromModule(require('./assets/sample-parcel.jpg')).uri,
+    width: 900,
+    height: 1200,
+  },
+  readImage: async (uri) => (await fetch(uri)).blob(),
+});
+globalThis.fakeServices = fakeServices;
+
+async function openInNewTab({ html }: HtmlDocument): Promise<void> {
+  window.open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));
+}
+
+const services: Services = {
+  ...fakeServices,
+  // The real picker works in a browser, as its file chooser.
+  photos: { ...fakeServices.photos, pickFromGallery: photos.pickFromGallery },
+  documents: { print: openInNewTab, sharePdf: openInNewTab },
+};
+
+registerRootComponent(() => <AppRoot services={services} />);

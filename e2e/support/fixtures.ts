@@ -1,0 +1,61 @@
+import { test as baseTest, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+
+import type { Session } from '@/api/generated';
+import type { Language } from '@/domain/language';
+
+interface OpenAppOptions extends BrowserContextOptions {
+  /** Without a session the app opens signed out. */
+  session?: Session;
+  url?: string;
+  language?: Language;
+}
+
+/** The entries that the app and the fake token store write at sign-in. */
+function createStorageEntries(language: Language, session?: Session) {
+  const entries = {
+    language,
+    ...(session && {
+      'fake-session-token': session.token,
+      'session-user': JSON.stringify(session.user),
+    }),
+  };
+  return Object.entries(entries).map(([name, value]) => ({ name, value }));
+}
+
+/** `openApp` opens the app on a separate phone at each call. An uncaught error fails the test. */
+export const test = baseTest.extend<{ openApp(options?: OpenAppOptions): Promise<Page> }>({
+  async openApp({ browser, baseURL = '' }, provide) {
+    const contexts: BrowserContext[] = [];
+    const pageErrors: Error[] = [];
+
+    await provide(async ({ session, url = '/', language = 'vi', ...contextOptions } = {}) => {
+      const localStorage = createStorageEntries(language, session);
+      const context = await browser.newContext({
+        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+        ...contextOptions,
+      });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error));
+      await page.goto(url);
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    baseTest.expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect } from '@playwright/test';
+
+/** Cuts the page off from the API. Unlike `setOffline`, a reload still finds the app's own files. */
+export async function setAirplaneMode(page: Page, isOn: boolean): Promise<void> {
+  const apiPattern = `${process.env.API_BASE_URL}/**`;
+  if (isOn) await page.route(apiPattern, (route) => route.abort('internetdisconnected'));
+  else await page.unroute(apiPattern);
+  // NetInfo listens to navigator.connection, whose `change` event makes it read `onLine` again.
+  await page.evaluate((isOnline) => {
+    Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+    (Reflect.get(navigator, 'connection') as EventTarget).dispatchEvent(new Event('change'));
+  }, !isOn);
+}

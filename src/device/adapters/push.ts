@@ -1,0 +1,71 @@
+import * as Notifications from 'expo-notifications';
+import { z } from 'zod';
+
+import type { PushMessage, PushService } from '../services';
+
+const pushDataSchema = z.object({ order_id: z.uuid() });
+
+function toPushMessage({ request: { content } }: Notifications.Notification): PushMessage {
+  return {
+    title: content.title ?? '',
+    body: content.body ?? '',
+    orderId: pushDataSchema.safeParse(content.data).data?.order_id,
+  };
+}
+
+export function createPushService(): PushService {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: false,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+  let lastTappedId: string | undefined;
+
+  return {
+    async register() {
+      // Android 13 shows no permission prompt until a channel exists.
+      await Notifications.setNotificationChannelAsync('default', {
+        name: 'Cập nhật đơn hàng',
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+      const { granted } = await Notifications.requestPermissionsAsync();
+      if (!granted) return null;
+      try {
+        const { type, data } = await Notifications.getDevicePushTokenAsync();
+        return { token: String(data), platform: type === 'ios' ? 'ios' : 'android' };
+      } catch {
+        // Android rejects in a build without Firebase settings.
+        return null;
+      }
+    },
+
+    async unregister() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
+    },
+
+    onReceive(listener) {
+      const subscription = Notifications.addNotificationReceivedListener((notification) =>
+        listener(toPushMessage(notification)),
+      );
+      return () => subscription.remove();
+    },
+
+    onTap(listener) {
+      // The tap that launched the app can arrive both as the last response and as an event.
+      function handleResponse({ notification }: Notifications.NotificationResponse) {
+        Notifications.clearLastNotificationResponse();
+        if (notification.request.identifier === lastTappedId) return;
+        lastTappedId = notification.request.identifier;
+        listener(toPushMessage(notification));
+      }
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      return () => subscription.remove();
+    },
+  };
+}

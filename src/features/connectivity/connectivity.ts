@@ -1,0 +1,86 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import axios from 'axios';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { setWritesBlocked, subscribeToFailures } from '@/api/client';
+import { config } from '@/config';
+
+const PROBE_URL = `${config.apiBaseUrl}/readyz`;
+const PROBE_INTERVAL_MS = 3_000;
+const PROBE_TIMEOUT_MS = 5_000;
+
+const useConnectivity = create(() => ({ isOffline: false }));
+
+/** True while the API is unreachable. The API client then refuses every write. */
+export function useIsOffline(): boolean {
+  return useConnectivity((state) => state.isOffline);
+}
+
+function setOffline(isOffline: boolean): void {
+  useConnectivity.setState({ isOffline });
+  setWritesBlocked(isOffline);
+  onlineManager.setOnline(!isOffline);
+}
+
+let probeTimer: ReturnType<typeof setTimeout> | undefined;
+let probeController: AbortController | undefined;
+
+function cancelProbe(): void {
+  clearTimeout(probeTimer);
+  probeController?.abort();
+}
+
+function enterOffline(): void {
+  cancelProbe();
+  setOffline(true);
+  probeTimer = setTimeout(probeServer, PROBE_INTERVAL_MS);
+}
+
+/** Asks the server whether it is ready, and keeps asking until it is. */
+export async function probeServer(): Promise<void> {
+  cancelProbe();
+  probeController = new AbortController();
+  try {
+    await axios.get(PROBE_URL, { timeout: PROBE_TIMEOUT_MS, signal: probeController.signal });
+    setOffline(false);
+  } catch (error) {
+    if (!axios.isCancel(error)) enterOffline();
+  }
+}
+
+/**
+ * Keeps `useIsOffline` current until the returned function is called. Only the API's own answers
+ * decide the state: NetInfo can report offline on a working network, so it only triggers a probe.
+ */
+export function startConnectivityMonitor(): () => void {
+  NetInfo.configure({
+    reachabilityUrl: PROBE_URL,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.ok,
+  });
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    const isReportedOffline = isConnected === false || isInternetReachable === false;
+    if (isReportedOffline || useConnectivity.getState().isOffline) void probeServer();
+  });
+
+  const unsubscribeFromFailures = subscribeToFailures((error) => {
+    if (useConnectivity.getState().isOffline) return;
+    if (error.isUnreachable) enterOffline();
+    else if (error.code === 'timeout') void probeServer();
+  });
+
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active' && useConnectivity.getState().isOffline) void probeServer();
+  });
+
+  return () => {
+    unsubscribeFromNetInfo();
+    unsubscribeFromFailures();
+    appStateSubscription.remove();
+    cancelProbe();
+    setOffline(false);
+  };
+}

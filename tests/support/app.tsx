@@ -1,0 +1,71 @@
+/** Runs the real routes with the dev fakes, against the test server. */
+import { act, waitFor } from '@testing-library/react-native';
+import { renderRouter, screen } from 'expo-router/testing-library';
+import { readFile } from 'node:fs/promises';
+import type { PropsWithChildren } from 'react';
+
+import type { Session } from '@/api/generated';
+import { ServicesContext } from '@/device/services';
+import { initializeSession, startSession } from '@/features/session/session';
+
+import { createFakeServices, type FakeServices } from '../../dev/fakes/services';
+import './device';
+
+export function createTestServices(): FakeServices {
+  return createFakeServices({
+    samplePhoto: { uri: require.resolve('../../dev/assets/sample-parcel.jpg'), width: 900, height: 1200 },
+    readImage: async (uri) => new Blob([await readFile(uri)], { type: 'image/jpeg' }),
+  });
+}
+
+interface LaunchOptions {
+  /** Stored before the launch, as after an earlier sign-in. Without it the app is signed out. */
+  session?: Session;
+  url?: string;
+  /** Pass these to configure a fake before the launch. */
+  services?: FakeServices;
+}
+
+export interface TestApp {
+  services: FakeServices;
+  waitForPathname(expectedPathname: string): Promise<void>;
+  /** Closes the app and keeps its storage. */
+  close(): Promise<void>;
+  /** A cold start with the same storage and fakes. */
+  restart(url?: string): Promise<void>;
+}
+
+async function storeSession(services: FakeServices, session: Session): Promise<void> {
+  const releaseSession = initializeSession(services);
+  await startSession(session);
+  releaseSession();
+}
+
+async function renderApp(services: FakeServices, url = '/') {
+  const wrapper = ({ children }: PropsWithChildren) => (
+    <ServicesContext value={services}>{children}</ServicesContext>
+  );
+  const view = renderRouter('./app', { initialUrl: url, wrapper });
+  // renderRouter enables fake timers, which would stall requests to the real server.
+  jest.useRealTimers();
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+  return view;
+}
+
+export async function launchApp(options: LaunchOptions = {}): Promise<TestApp> {
+  const { session, url, services = createTestServices() } = options;
+  if (session) await storeSession(services, session);
+  let view = await renderApp(services, url);
+  const close = () => act(async () => view.unmount());
+
+  return {
+    services,
+    close,
+    waitForPathname: (expectedPathname) =>
+      waitFor(() => expect(view.getPathname()).toBe(expectedPathname)),
+    async restart(restartUrl) {
+      await close();
+      view = await renderApp(services, restartUrl);
+    },
+  };
+}
