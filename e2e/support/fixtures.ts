@@ -50,7 +50,7 @@ export { expect } from '@playwright/test';
 
 /** Cuts the page off from the API. Unlike `setOffline`, a reload still finds the app's own files. */
 export async function setAirplaneMode(page: Page, isOn: boolean): Promise<void> {
-  const apiPattern = `${process.env.API_BASE_URL}/**`;
+  const apiPattern = `${process.env.TEST_API_BASE_URL}/**`;
   if (isOn) await page.route(apiPattern, (route) => route.abort('internetdisconnected'));
   else await page.unroute(apiPattern);
   // NetInfo listens to navigator.connection, whose `change` event makes it read `onLine` again.

@@ -1,22 +1,15 @@
 /** Runs the real routes with the dev fakes, against the test server. */
 import { act, waitFor } from '@testing-library/react-native';
 import { renderRouter, screen } from 'expo-router/testing-library';
-import { readFile } from 'node:fs/promises';
 import type { PropsWithChildren } from 'react';
 
 import type { Session } from '@/api/generated';
 import { ServicesContext } from '@/device/services';
 import { initializeSession, startSession } from '@/features/session/session';
 
-import { createFakeServices, type FakeServices } from '../../dev/fakes/services';
+import type { FakeServices } from '../../dev/fakes/services';
 import './device';
-
-export function createTestServices(): FakeServices {
-  return createFakeServices({
-    samplePhoto: { uri: require.resolve('../../dev/assets/sample-parcel.jpg'), width: 900, height: 1200 },
-    readImage: async (uri) => new Blob([await readFile(uri)], { type: 'image/jpeg' }),
-  });
-}
+import { createTestServices } from './services';
 
 interface LaunchOptions {
   /** Stored before the launch, as after an earlier sign-in. Without it the app is signed out. */

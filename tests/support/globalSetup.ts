@@ -6,6 +6,6 @@ declare global {
 
 export default async function startServer(): Promise<void> {
   const { apiBaseUrl, stop } = await startTemporaryServer();
-  process.env.API_BASE_URL = apiBaseUrl;
+  process.env.TEST_API_BASE_URL = apiBaseUrl;
   globalThis.stopTemporaryServer = stop;
 }

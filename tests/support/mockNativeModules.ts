@@ -25,7 +25,8 @@ jest.mock('expo-clipboard', () => {
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const extra = {
-    apiBaseUrl: process.env.API_BASE_URL ?? 'http://127.0.0.1:8080',
+    // Port 0 refuses every connection, so a unit test reaches no server by accident.
+    apiBaseUrl: process.env.TEST_API_BASE_URL ?? 'http://127.0.0.1:0',
     consultantPhone: '+842835550100',
     consultantEmail: 'tuvan@example.com',
     mapPlatforms: [],

@@ -7,9 +7,10 @@ import { create } from 'zustand';
 import { setWritesBlocked, subscribeToFailures } from '@/api/client';
 import { config } from '@/config';
 
-const PROBE_URL = `${config.apiBaseUrl}/readyz`;
 const PROBE_INTERVAL_MS = 3_000;
 const PROBE_TIMEOUT_MS = 5_000;
+
+const getProbeUrl = () => `${config.apiBaseUrl}/readyz`;
 
 const useConnectivity = create(() => ({ isOffline: false }));
 
@@ -43,7 +44,7 @@ export async function probeServer(): Promise<void> {
   cancelProbe();
   probeController = new AbortController();
   try {
-    await axios.get(PROBE_URL, { timeout: PROBE_TIMEOUT_MS, signal: probeController.signal });
+    await axios.get(getProbeUrl(), { timeout: PROBE_TIMEOUT_MS, signal: probeController.signal });
     setOffline(false);
   } catch (error) {
     if (!axios.isCancel(error)) enterOffline();
@@ -56,7 +57,7 @@ export async function probeServer(): Promise<void> {
  */
 export function startConnectivityMonitor(): () => void {
   NetInfo.configure({
-    reachabilityUrl: PROBE_URL,
+    reachabilityUrl: getProbeUrl(),
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
   });

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { getProfile, setLanguage } from '@/api/generated';
-import { useLanguage } from '@/features/preferences/language';
 import { transientQueryOptions } from '@/features/query/queryClient';
+import { useLanguage } from '@/i18n/useLanguage';
 
 import { PROFILE_QUERY_KEY, updateSessionUser } from './session';
 
