@@ -10,10 +10,10 @@ const POLL_INTERVAL_MS = 500;
 const recordedPushesSchema = z.object({
   items: z.array(
     z.object({
-      token: z.string(),
       title: z.string(),
       body: z.string(),
       order_id: z.string().optional(),
+      for_staff: z.boolean(),
     }),
   ),
 });
@@ -80,10 +80,10 @@ export class FakePushService implements PushService {
     if (!response || token !== this.token) return;
 
     const { items } = recordedPushesSchema.parse(response.data);
-    const newSends = items.filter((send) => send.token === token).slice(this.deliveredCount);
+    const newSends = items.slice(this.deliveredCount);
     this.deliveredCount += newSends.length;
-    for (const { title, body, order_id } of newSends) {
-      this.triggerReceive({ title, body, orderId: order_id });
+    for (const { title, body, order_id, for_staff } of newSends) {
+      this.triggerReceive({ title, body, orderId: order_id, isForStaff: for_staff });
     }
   }
 }

@@ -53,6 +53,8 @@ export interface PushMessage {
   title: string;
   body: string;
   orderId?: string;
+  /** True when the order opens in the staff area. */
+  isForStaff: boolean;
 }
 
 export type PushListener = (message: PushMessage) => void;

@@ -3,13 +3,19 @@ import { z } from 'zod';
 
 import type { PushMessage, PushService } from '../services';
 
-const pushDataSchema = z.object({ order_id: z.uuid() });
+const pushDataSchema = z.object({
+  order_id: z.uuid().optional(),
+  // FCM delivers the values of a flat data map as strings.
+  for_staff: z.union([z.boolean(), z.stringbool()]).optional(),
+});
 
 function toPushMessage({ request: { content } }: Notifications.Notification): PushMessage {
+  const data = pushDataSchema.safeParse(content.data).data;
   return {
     title: content.title ?? '',
     body: content.body ?? '',
-    orderId: pushDataSchema.safeParse(content.data).data?.order_id,
+    orderId: data?.order_id,
+    isForStaff: data?.for_staff ?? false,
   };
 }
 
