@@ -6,7 +6,13 @@ export default {
       // The generated stream and multipart code does not work on React Native. eventStream.ts,
       // uploadPhoto.ts and media.ts cover these operations, with the schemas that `orphans` keeps.
       operations: {
-        exclude: ['POST /scans', 'POST /chats/{id}/messages', 'GET /events', 'POST /media', 'GET /media/{image_path}'],
+        exclude: [
+          'POST /scans',
+          'POST /chats/{id}/messages',
+          'GET /events',
+          'POST /media',
+          'GET /media/{image_path}',
+        ],
       },
       orphans: true,
     },

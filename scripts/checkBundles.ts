@@ -18,7 +18,15 @@ function readJson(filePath: string): unknown {
   return JSON.parse(readFileSync(filePath, 'utf8'));
 }
 
-const exportArguments = ['-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+const exportArguments = [
+  '-p',
+  'ios',
+  '-p',
+  'android',
+  '--source-maps',
+  '--output-dir',
+  OUTPUT_DIRECTORY,
+];
 execFileSync('npx', ['expo', 'export', ...exportArguments], {
   stdio: 'inherit',
   env: {

@@ -19,7 +19,9 @@ const introspectionSchema = z.object({
     modResults: z.object({
       ios: z.object({ infoPlist: z.record(z.string(), z.unknown()) }),
       android: z.object({
-        manifest: z.object({ manifest: z.object({ 'uses-permission': z.array(permissionSchema) }) }),
+        manifest: z.object({
+          manifest: z.object({ 'uses-permission': z.array(permissionSchema) }),
+        }),
       }),
     }),
   }),

@@ -47,7 +47,14 @@ async function runDevelopment(): Promise<void> {
     return stopChildren();
   }
 
-  startChild(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client', '--port', metroPort]);
+  startChild(process.execPath, [
+    require.resolve('expo/bin/cli'),
+    'start',
+    'dev',
+    '--dev-client',
+    '--port',
+    metroPort,
+  ]);
   console.log(`
 Preview   http://localhost:${metroPort} (the first load takes about a minute)
 API       ${apiBaseUrl}

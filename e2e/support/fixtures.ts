@@ -1,4 +1,9 @@
-import { test as baseTest, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  test as baseTest,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 
 import type { Session } from '@/api/generated';
 import type { Language } from '@/domain/language';

@@ -4,7 +4,9 @@ import { z } from 'zod';
 // Codes are plain strings here, so that a newer server's code still reaches the user as a failure.
 const problemSchema = z.object({
   code: z.string(),
-  field_errors: z.array(z.object({ field: z.string(), code: z.string(), limit: z.number().optional() })).default([]),
+  field_errors: z
+    .array(z.object({ field: z.string(), code: z.string(), limit: z.number().optional() }))
+    .default([]),
 });
 
 type FieldError = z.infer<typeof problemSchema>['field_errors'][number];

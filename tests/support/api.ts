@@ -29,7 +29,9 @@ export const RECEIVER_ADDRESS: api.Address = {
 /** Options that make a generated call as `session`, without the app's own client. */
 export function callAs(session?: api.Session) {
   const headers = session && { Authorization: `Bearer ${session.token}` };
-  return { client: createClient({ baseURL: process.env.TEST_API_BASE_URL, headers, throwOnError: true }) };
+  return {
+    client: createClient({ baseURL: process.env.TEST_API_BASE_URL, headers, throwOnError: true }),
+  };
 }
 
 export function createEmailAddress(): string {

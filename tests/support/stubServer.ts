@@ -16,7 +16,10 @@ export function installStubServer(): StubServer {
   const stub: StubServer = { requests: [], respond: (response) => response.end() };
   const server = createServer(async (request, response) => {
     response.setHeader('Access-Control-Allow-Origin', '*');
-    response.setHeader('Access-Control-Allow-Headers', request.headers['access-control-request-headers'] ?? '');
+    response.setHeader(
+      'Access-Control-Allow-Headers',
+      request.headers['access-control-request-headers'] ?? '',
+    );
     const { method, url, headers } = request;
     if (method === 'OPTIONS') return void response.end();
     stub.requests.push({ method, url, headers, body: await text(request) });

@@ -50,15 +50,22 @@ test('register resolves with null without Firebase settings', async () => {
 test('an order_id that is no UUID is dropped', () => {
   const listener = jest.fn();
   createPushService().onReceive(listener);
-  library.addNotificationReceivedListener.mock.lastCall?.[0](createNotification({ order_id: '../staff' }));
+  library.addNotificationReceivedListener.mock.lastCall?.[0](
+    createNotification({ order_id: '../staff' }),
+  );
   expect(listener).toHaveBeenCalledWith({ title: 'UC-1', body: 'Đã giao', isForStaff: false });
 });
 
 test('the tap that launched the app is delivered once', () => {
-  const response = { notification: createNotification({ order_id: ORDER_ID, for_staff: true }), actionIdentifier: '' };
+  const response = {
+    notification: createNotification({ order_id: ORDER_ID, for_staff: true }),
+    actionIdentifier: '',
+  };
   library.getLastNotificationResponse.mockReturnValue(response);
   const listener = jest.fn();
   createPushService().onTap(listener);
   library.addNotificationResponseReceivedListener.mock.lastCall?.[0](response);
-  expect(listener.mock.calls).toEqual([[{ title: 'UC-1', body: 'Đã giao', orderId: ORDER_ID, isForStaff: true }]]);
+  expect(listener.mock.calls).toEqual([
+    [{ title: 'UC-1', body: 'Đã giao', orderId: ORDER_ID, isForStaff: true }],
+  ]);
 });

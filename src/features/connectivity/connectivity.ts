@@ -61,10 +61,12 @@ export function startConnectivityMonitor(): () => void {
     reachabilityMethod: 'GET',
     reachabilityTest: async (response) => response.ok,
   });
-  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    const isReportedOffline = isConnected === false || isInternetReachable === false;
-    if (isReportedOffline || useConnectivity.getState().isOffline) void probeServer();
-  });
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(
+    ({ isConnected, isInternetReachable }) => {
+      const isReportedOffline = isConnected === false || isInternetReachable === false;
+      if (isReportedOffline || useConnectivity.getState().isOffline) void probeServer();
+    },
+  );
 
   const unsubscribeFromFailures = subscribeToFailures((error) => {
     if (useConnectivity.getState().isOffline) return;

@@ -16,7 +16,10 @@ export function applyFormError<Values extends FieldValues>(
 ): void {
   const { code, fieldErrors } = toApiError(error);
   const formFieldErrors = fieldErrors
-    .map(({ field, ...details }) => ({ name: fieldNames[field] ?? (field as FieldPath<Values>), ...details }))
+    .map(({ field, ...details }) => ({
+      name: fieldNames[field] ?? (field as FieldPath<Values>),
+      ...details,
+    }))
     .filter(({ name }) => {
       // An object is a group of fields, which has no place to show an error.
       const value: unknown = get(form.getValues(), name);
@@ -24,7 +27,11 @@ export function applyFormError<Values extends FieldValues>(
     });
 
   formFieldErrors.forEach(({ name, code, limit }, index) =>
-    form.setError(name, { type: 'server', message: code, types: { limit: limit?.toString() } }, { shouldFocus: index === 0 }),
+    form.setError(
+      name,
+      { type: 'server', message: code, types: { limit: limit?.toString() } },
+      { shouldFocus: index === 0 },
+    ),
   );
   if (formFieldErrors.length === 0 || formFieldErrors.length < fieldErrors.length) {
     form.setError('root', { type: 'server', message: code });

@@ -9,7 +9,8 @@ const schema = z.object({ name: z.string().trim().min(1).max(5) });
 
 function renderForm(name: string, onSubmit: () => unknown) {
   const fieldNames = { full_name: 'name' } as const;
-  return renderHook(() => useApiForm({ schema, defaultValues: { name }, onSubmit, fieldNames })).result;
+  return renderHook(() => useApiForm({ schema, defaultValues: { name }, onSubmit, fieldNames }))
+    .result;
 }
 
 function refuseField(field: string) {

@@ -13,7 +13,10 @@ import { initializeSession, signOut, startSession, useSession } from './session'
 
 const server = installStubServer();
 const services = createTestServices();
-const useDraft = createUserStore({ note: '' }, { name: 'draft', schema: z.object({ note: z.string() }) });
+const useDraft = createUserStore(
+  { note: '' },
+  { name: 'draft', schema: z.object({ note: z.string() }) },
+);
 const session: Session = {
   token: 'token-1',
   user: {
@@ -64,7 +67,11 @@ describe('a restart', () => {
   });
 
   test('drops a transient query', async () => {
-    await queryClient.fetchQuery({ ...transientQueryOptions, queryKey: ['places'], queryFn: () => [] });
+    await queryClient.fetchQuery({
+      ...transientQueryOptions,
+      queryKey: ['places'],
+      queryFn: () => [],
+    });
     await restart();
     expect(queryClient.getQueryData(['places'])).toBeUndefined();
   });
