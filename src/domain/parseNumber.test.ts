@@ -1,7 +1,7 @@
 import { formatDecimalInput, formatVnd } from '@/domain/formatNumber';
 import { createNumberSchema, parseDecimal, parseVnd, parseWeightKg } from '@/domain/parseNumber';
 
-import { createRandomInteger } from './createRandomInteger';
+import { createRandomInteger } from '../../tests/support/createRandomInteger';
 
 describe('parseWeightKg', () => {
   test.each([
