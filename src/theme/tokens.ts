@@ -53,6 +53,7 @@ export const typeScale = {
   body: { fontSize: 15, lineHeight: 22, fontFamily: fontFamilies.regular },
   caption: { fontSize: 13, lineHeight: 19, fontFamily: fontFamilies.regular },
   badge: { fontSize: 12, lineHeight: 20, fontFamily: fontFamilies.semibold },
+  tab: { fontSize: 11, lineHeight: 18, fontFamily: fontFamilies.semibold },
 } as const;
 
 export const MAX_FONT_SCALE = 1.6;

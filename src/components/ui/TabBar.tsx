@@ -53,8 +53,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               {tabBarIcon?.({ focused: isFocused, color: palette[color], size: ICON_SIZE })}
             </View>
             <Text
-              variant="badge"
-              weight={isFocused ? 'semibold' : 'medium'}
+              variant="tab"
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
