@@ -1,15 +1,17 @@
 // Package account signs users in and keeps their profiles.
 package account
 
+//go:generate go tool -modfile=../../tools/go.mod sqlc generate
+
 import (
 	"context"
+	"fmt"
 	"log/slog"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"guixa/server/internal/api"
+	"guixa/server/internal/account/accountdb"
 	"guixa/server/internal/mail"
 	"guixa/server/internal/media"
 	"guixa/server/internal/notification"
@@ -30,16 +32,6 @@ type Dependencies struct {
 	Orders        *order.Service
 }
 
-// Service implements the package's use cases.
-type Service struct {
-	deps Dependencies
-}
-
-// NewService returns a Service that uses deps.
-func NewService(deps Dependencies) *Service {
-	return &Service{deps: deps}
-}
-
 // Config holds the settings of accounts.
 type Config struct {
 	JWTSecret       string `env:"JWT_SECRET,notEmpty"`
@@ -50,20 +42,41 @@ type Config struct {
 	CodesPerIP      int    `env:"CODES_PER_IP_PER_HOUR" envDefault:"100"`
 }
 
-// Principal is the caller of a request.
-type Principal struct {
-	UserID    uuid.UUID
-	SessionID uuid.UUID
-	Role      api.Role
+// Service implements the package's use cases.
+type Service struct {
+	deps    Dependencies
+	queries *accountdb.Queries
+	limits  limits
 }
 
-// Authenticate returns the owner of token.
-func (s *Service) Authenticate(ctx context.Context, token string) (Principal, error) {
-	panic("unimplemented")
+// NewService returns a Service that uses deps.
+func NewService(deps Dependencies) *Service {
+	return &Service{deps: deps, queries: accountdb.New(deps.Pool), limits: newLimits(deps.Config)}
 }
 
 // GrantStaff makes the account with this verified address a consultant.
-func GrantStaff(ctx context.Context, pool *pgxpool.Pool, email string) error { panic("unimplemented") }
+func GrantStaff(ctx context.Context, pool *pgxpool.Pool, rawEmail string) error {
+	email, fields := parseEmail(rawEmail)
+	if err := fields.Err(); err != nil {
+		return err
+	}
+	rowCount, err := accountdb.New(pool).GrantStaff(ctx, email)
+	if err != nil {
+		return fmt.Errorf("grant staff role: %w", err)
+	}
+	if rowCount == 0 {
+		return fmt.Errorf("no account has verified the address %s; its owner must first enter a one-time code in the app", email)
+	}
+	return nil
+}
 
 // DeleteExpired removes expired codes and sessions.
-func (s *Service) DeleteExpired(ctx context.Context) error { return nil }
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	if err := s.queries.DeleteExpiredCodes(ctx, s.deps.Now()); err != nil {
+		return fmt.Errorf("delete expired codes: %w", err)
+	}
+	if err := s.queries.DeleteExpiredSessions(ctx, s.deps.Now()); err != nil {
+		return fmt.Errorf("delete expired sessions: %w", err)
+	}
+	return nil
+}

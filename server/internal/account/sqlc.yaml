@@ -17,3 +17,5 @@ sql:
           - { db_type: uuid, nullable: true, go_type: github.com/google/uuid.NullUUID }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - { column: users.role, go_type: guixa/server/internal/api.Role }
+          - { column: users.language, go_type: guixa/server/internal/api.Language }

@@ -1,0 +1,12 @@
+package account_test
+
+import (
+	"testing"
+
+	"guixa/server/internal/testserver"
+)
+
+func TestSetPushToken_AcceptsNewSession(t *testing.T) {
+	t.Parallel()
+	testserver.Start(t).NewSender().RegisterDevice()
+}
