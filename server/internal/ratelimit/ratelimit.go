@@ -36,11 +36,9 @@ func NewLimiter(client *redis.Client) *Limiter {
 // CountAttempt records one attempt by subject, or refuses it.
 // It also refuses while Redis is down, so that an outage does not lift the limit.
 func (l *Limiter) CountAttempt(ctx context.Context, limit Limit, subject string) error {
-	// Subjects are e-mail and IP addresses, which the hash keeps out of Redis.
-	key := fmt.Sprintf("%s:%x", limit.Name, sha256.Sum256([]byte(subject)))
-	result, err := l.limiter.Allow(ctx, key, redis_rate.PerHour(limit.PerHour))
+	result, err := l.limiter.Allow(ctx, buildKey(limit, subject), redis_rate.PerHour(limit.PerHour))
 	if err != nil {
-		return problem.Wrap(err, api.ErrorCodeServiceUnavailable, "the rate limit store is unreachable")
+		return wrapStoreError(err)
 	}
 	if result.Allowed == 0 {
 		return &problem.Error{
@@ -50,4 +48,21 @@ func (l *Limiter) CountAttempt(ctx context.Context, limit Limit, subject string)
 		}
 	}
 	return nil
+}
+
+// ResetAttempts forgets the attempts of subject.
+func (l *Limiter) ResetAttempts(ctx context.Context, limit Limit, subject string) error {
+	if err := l.limiter.Reset(ctx, buildKey(limit, subject)); err != nil {
+		return wrapStoreError(err)
+	}
+	return nil
+}
+
+// buildKey hashes subject, which keeps e-mail and IP addresses out of Redis.
+func buildKey(limit Limit, subject string) string {
+	return fmt.Sprintf("%s:%x", limit.Name, sha256.Sum256([]byte(subject)))
+}
+
+func wrapStoreError(err error) error {
+	return problem.Wrap(err, api.ErrorCodeServiceUnavailable, "the rate limit store is unreachable")
 }
