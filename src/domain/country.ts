@@ -19,7 +19,7 @@ const toSearchKey = (text: string) =>
 
 /**
  * Returns a search over every destination country's names, aliases and code. Results are ordered
- * by match quality (whole name, start of a name, start of a word), then alphabetically.
+ * by match quality (whole name, code, start of a name, start of a word), then alphabetically.
  */
 export function createCountrySearch(language: Language): (query: string) => string[] {
   const entries = countries
@@ -27,19 +27,21 @@ export function createCountrySearch(language: Language): (query: string) => stri
     .map((country) => ({
       code: country.code,
       sortKey: foldAccents(country[language]),
-      keys: [country.vi, country.en, country.code, ...country.aliases].map(toSearchKey),
+      keys: [country.vi, country.en, ...country.aliases].map(toSearchKey),
     }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
 
   return (query) => {
     const queryKey = toSearchKey(query);
     const unspacedQueryKey = queryKey.replaceAll(' ', '');
-    const matchers = [
-      (key: string) => key === queryKey,
-      (key: string) => key.replaceAll(' ', '').startsWith(unspacedQueryKey),
-      (key: string) => key.includes(` ${queryKey}`),
+    const filterByName = (isMatch: (key: string) => boolean) =>
+      entries.filter(({ keys }) => keys.some(isMatch));
+    const matches = [
+      ...filterByName((key) => key === queryKey),
+      ...entries.filter(({ code }) => code.toLowerCase() === queryKey),
+      ...filterByName((key) => key.replaceAll(' ', '').startsWith(unspacedQueryKey)),
+      ...filterByName((key) => key.includes(` ${queryKey}`)),
     ];
-    const matches = matchers.flatMap((matcher) => entries.filter(({ keys }) => keys.some(matcher)));
     return [...new Set(matches.map(({ code }) => code))];
   };
 }

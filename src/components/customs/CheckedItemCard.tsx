@@ -55,11 +55,10 @@ function SourceLink({ url }: { url: string }) {
   const { t } = useTranslation();
   const site = getSiteName(url);
   if (!site) return null;
+  const failureMessage = t('rule.openFailed', { site });
 
   function openSource() {
-    openURL(url).catch(() =>
-      showToast({ tone: 'danger', message: t('rule.openFailed', { site }) }),
-    );
+    openURL(url).catch(() => showToast({ tone: 'danger', message: failureMessage }));
   }
 
   return (
