@@ -3,6 +3,7 @@ package push
 
 import (
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
 
@@ -18,6 +19,9 @@ type Message struct {
 	OrderID  uuid.UUID        `json:"order_id,omitzero"`
 	ForStaff bool             `json:"for_staff"`
 }
+
+// ErrRejected means that every message was attempted and some failed. A retry would duplicate the others.
+var ErrRejected = errors.New("push gateway rejected some messages")
 
 // Sender delivers messages, and returns the tokens whose app has been uninstalled.
 type Sender interface {
