@@ -1,5 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -40,4 +40,10 @@ test('CountryField selects a country found without diacritics', async () => {
   fireEvent.changeText(screen.getByLabelText('Tìm quốc gia'), 'an do');
   fireEvent.press(screen.getByRole('radio', { name: 'Ấn Độ' }));
   expect(onChange).toHaveBeenCalledWith('IN');
+});
+
+test('CountryField closes its sheet after a selection', async () => {
+  await openPicker();
+  fireEvent.press(screen.getByRole('radio', { name: 'Nhật Bản' }));
+  await waitFor(() => expect(screen.queryByLabelText('Tìm quốc gia')).toBeNull());
 });
