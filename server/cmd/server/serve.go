@@ -67,6 +67,7 @@ func serve(ctx context.Context, environment map[string]string) error {
 
 func buildAdapters(ctx context.Context, settings productionSettings) (application.Adapters, error) {
 	adapters := application.Adapters{Logger: slog.New(slog.NewJSONHandler(os.Stdout, nil)), Now: time.Now}
+	jobs.SetRedisLogger(adapters.Logger)
 	var err error
 	if adapters.Mail, err = mail.NewSMTPSender(settings.Mail); err != nil {
 		return adapters, err

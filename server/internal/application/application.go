@@ -119,6 +119,7 @@ func (a *Application) scheduleMaintenance() {
 	const recoveryInterval, cleanupInterval = 10 * time.Second, 15 * time.Minute
 	s := a.Services
 	a.queue.Schedule("enqueue_undelivered_notifications", recoveryInterval, s.Notifications.EnqueueUndelivered)
+	a.queue.Schedule("close_revoked_streams", recoveryInterval, s.Notifications.CloseRevokedStreams)
 	a.queue.Schedule("fail_interrupted_scans", recoveryInterval, s.Scans.FailInterrupted)
 	a.queue.Schedule("fail_interrupted_replies", recoveryInterval, s.Chats.FailInterrupted)
 	a.queue.Schedule("delete_expired_credentials", cleanupInterval, s.Accounts.DeleteExpired)

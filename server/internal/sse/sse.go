@@ -28,6 +28,10 @@ func WriteStream(ctx context.Context, w http.ResponseWriter, events <-chan Event
 	w.Header().Set("Content-Type", "text/event-stream; charset=utf-8")
 	w.Header().Set("Cache-Control", "no-cache, no-transform")
 	w.Header().Set("X-Accel-Buffering", "no")
+	// The headers go out at once, because the first event may be slow to come.
+	if isConnected := writeFrame(w, nil); !isConnected {
+		return nil
+	}
 
 	heartbeat := time.NewTicker(heartbeatInterval)
 	defer heartbeat.Stop()
