@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"guixa/server/internal/account/accountdb"
+	"guixa/server/internal/address"
 	"guixa/server/internal/api"
 )
 
@@ -38,6 +39,10 @@ func (s *Service) getUser(ctx context.Context, db accountdb.DBTX, sessionID uuid
 	if err != nil {
 		return api.User{}, err
 	}
+	defaultAddress, err := address.GetDefaultSender(ctx, db, current.ID)
+	if err != nil {
+		return api.User{}, err
+	}
 	return api.User{
 		ID:                   current.ID,
 		Email:                current.Email,
@@ -47,6 +52,8 @@ func (s *Service) getUser(ctx context.Context, db accountdb.DBTX, sessionID uuid
 		Company:              current.Company,
 		Role:                 current.Role,
 		Language:             current.Language,
+		DefaultAddressID:     current.DefaultAddressID.UUID,
+		DefaultAddress:       defaultAddress,
 		HasPassword:          current.PasswordHash != nil,
 		NeedsCurrentPassword: current.needsCurrentPassword,
 		CreatedAt:            current.CreatedAt,

@@ -51,6 +51,9 @@ func (s *Service) verifyOwnEmail(ctx context.Context, principal Principal, code 
 }
 
 func (s *Service) signInWithCode(ctx context.Context, client Client, code matchedCode) (api.Session, error) {
+	if err := s.clearPasswordAttempts(ctx, code.email); err != nil {
+		return api.Session{}, err
+	}
 	now := s.deps.Now()
 	return s.startSession(ctx, new(now.Add(passwordResetTimeout)), func(queries *accountdb.Queries) (uuid.UUID, error) {
 		user, err := queries.LockOrCreateUser(ctx, accountdb.LockOrCreateUserParams{

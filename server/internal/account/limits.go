@@ -45,6 +45,11 @@ func (s *Service) countSignIn(ctx context.Context, client Client) error {
 	return s.deps.Limiter.CountAttempt(ctx, s.limits.signInsPerIP, client.getNetwork())
 }
 
+// clearPasswordAttempts follows each proof of ownership, so that only failures add up to the limit.
+func (s *Service) clearPasswordAttempts(ctx context.Context, email string) error {
+	return s.deps.Limiter.ResetAttempts(ctx, s.limits.passwordsPerEmail, email)
+}
+
 func (s *Service) countCodeRequest(ctx context.Context, client Client, email string) error {
 	if err := s.deps.Limiter.CountAttempt(ctx, s.limits.codesPerIP, client.getNetwork()); err != nil {
 		return err

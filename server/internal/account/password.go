@@ -144,7 +144,7 @@ func (s *Service) checkPassword(ctx context.Context, client Client, email string
 	if bcrypt.CompareHashAndPassword(passwordHash, password) != nil {
 		return errInvalidCredentials
 	}
-	return nil
+	return s.clearPasswordAttempts(ctx, email)
 }
 
 func (s *Service) hashPassword(password []byte) ([]byte, error) {

@@ -12,6 +12,12 @@ func (s *Server) GetProfile(ctx context.Context, _ api.GetProfileRequestObject) 
 	return api.GetProfile200JSONResponse(user), err
 }
 
+// UpdateProfile implements PUT /me.
+func (s *Server) UpdateProfile(ctx context.Context, request api.UpdateProfileRequestObject) (api.UpdateProfileResponseObject, error) {
+	user, err := s.Accounts.UpdateProfile(ctx, getPrincipal(ctx), *request.Body)
+	return api.UpdateProfile200JSONResponse(user), err
+}
+
 // SetLanguage implements PUT /me/language.
 func (s *Server) SetLanguage(ctx context.Context, request api.SetLanguageRequestObject) (api.SetLanguageResponseObject, error) {
 	user, err := s.Accounts.SetLanguage(ctx, getPrincipal(ctx), *request.Body)
