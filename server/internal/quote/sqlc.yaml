@@ -17,3 +17,8 @@ sql:
           - { db_type: uuid, nullable: true, go_type: github.com/google/uuid.NullUUID }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - { db_type: pg_catalog.int4, go_type: int }
+          - { db_type: pg_catalog.int8, go_type: int }
+          - { column: rate_cards.mode, go_type: guixa/server/internal/api.Mode }
+          - { column: quotes.dimensions_cm, go_type: { import: guixa/server/internal/api, type: Dimensions, pointer: true } }
+          - { column: quotes.options, go_type: { import: guixa/server/internal/api, type: QuoteOption, slice: true } }
