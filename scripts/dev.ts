@@ -9,12 +9,6 @@ const localApiUrl = `http://${httpAddress.replace(/^(0\.0\.0\.0)?:/, '127.0.0.1:
 const apiBaseUrl = process.env.API_BASE_URL ?? localApiUrl;
 const metroPort = process.env.RCT_METRO_PORT ?? '8081';
 
-const POSTGRES_HELP = `
-The server did not start; its error is above. If it cannot connect to PostgreSQL:
-  1. Start it: "brew services start postgresql" or "sudo systemctl start postgresql".
-  2. Let your account create databases: "sudo -u postgres createuser --createdb $USER".
-  3. For another host or user, set DATABASE_URL=postgres://USER:PASSWORD@HOST:5432/guixa_dev.`;
-
 const children: ChildProcess[] = [];
 
 function stopChildren(): void {
@@ -41,8 +35,9 @@ async function runDevelopment(): Promise<void> {
   const server = startChild(buildDevServer(), [], 'server');
   try {
     await waitUntilReady(localApiUrl, server);
-  } catch {
-    console.error(POSTGRES_HELP);
+  } catch (error) {
+    // The server has printed the cause, and what to do when PostgreSQL is unreachable.
+    console.error(String(error));
     process.exitCode = 1;
     return stopChildren();
   }

@@ -1,4 +1,5 @@
 /** Builders that arrange data through the server's API, for jest and Playwright. */
+import type { AxiosError } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
@@ -29,9 +30,17 @@ export const RECEIVER_ADDRESS: api.Address = {
 /** Options that make a generated call as `session`, without the app's own client. */
 export function callAs(session?: api.Session) {
   const headers = session && { Authorization: `Bearer ${session.token}` };
-  return {
-    client: createClient({ baseURL: process.env.TEST_API_BASE_URL, headers, throwOnError: true }),
-  };
+  const baseURL = process.env.TEST_API_BASE_URL;
+  const client = createClient({ baseURL, headers, throwOnError: true });
+  client.instance.interceptors.response.use(
+    undefined,
+    ({ config, message, response }: AxiosError) => {
+      throw new Error(
+        `${config?.method} ${config?.url}: ${message} ${JSON.stringify(response?.data)}`,
+      );
+    },
+  );
+  return { client };
 }
 
 export function createEmailAddress(): string {
