@@ -29,14 +29,14 @@ function createStorageEntries(language: Language, session?: Session) {
 
 /** `openApp` opens the app on a separate phone at each call. An uncaught error fails the test. */
 export const test = baseTest.extend<{ openApp(options?: OpenAppOptions): Promise<Page> }>({
-  async openApp({ browser, baseURL = '' }, provide) {
+  async openApp({ browser, baseURL }, provide) {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
     await provide(async ({ session, url = '/', language = 'vi', ...contextOptions } = {}) => {
       const localStorage = createStorageEntries(language, session);
       const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+        storageState: { cookies: [], origins: [{ origin: String(baseURL), localStorage }] },
         ...contextOptions,
       });
       contexts.push(context);

@@ -41,6 +41,8 @@ async function renderApp(services: FakeServices, url = '/') {
   const view = renderRouter('./app', { initialUrl: url, wrapper });
   // renderRouter enables fake timers, which would stall requests to the real server.
   jest.useRealTimers();
+  // Responses and live events arrive at any time, so updates outside act() are expected.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());
   return view;
 }
