@@ -1,8 +1,115 @@
-// Package place searches the bundled list of cities and postcodes.
+// Package place knows the countries and their address formats, and searches the bundled list of cities and postcodes.
 package place
 
-// Index holds the list in memory.
-type Index struct{}
+import (
+	"fmt"
+	"hash/fnv"
+	"slices"
+	"strconv"
 
-// LoadIndex reads the bundled list.
-func LoadIndex() (*Index, error) { return &Index{}, nil }
+	"guixa/server/internal/api"
+)
+
+// Index holds the list in memory. It is safe for concurrent use.
+type Index struct {
+	strings string
+	cities  []cityRecord
+	regions []Region
+
+	names      table
+	innerWords table
+	postcodes  table
+
+	regionsByKey   map[string][]Region
+	countriesByKey map[string]string
+}
+
+type cityRecord struct {
+	name, onlyPostcode span
+	lat, lng           float64
+	weight             float32
+	regionIndex        uint16
+}
+
+// Region is a country's first-level subdivision.
+type Region struct {
+	CountryCode, Name, Code string
+}
+
+// City is an entry of the list.
+type City struct {
+	Name     string
+	Region   Region
+	Lat, Lng float64
+	// Weight is the common logarithm of the estimated population, from 3 to about 7.
+	Weight float64
+}
+
+// prefixedPostcodes are the countries whose full postcodes can be longer than those of the list.
+var prefixedPostcodes = map[string]struct {
+	listedLength, fullLength int
+	isIncomplete             bool
+}{
+	"CA": {3, 6, true},
+	"KR": {3, 5, true},
+	"TW": {3, 6, false},
+	"US": {5, 9, false},
+}
+
+// FindCities returns the cities that have a name with this key.
+func (x *Index) FindCities(key string) []City {
+	return x.getCities(x.names.findExact(key))
+}
+
+// FindCitiesByPostcode returns the cities that the list has for a well-formed postcode.
+func (x *Index) FindCitiesByPostcode(countryCode, postcode string) []City {
+	key := BuildKey(postcode)
+	if lengths, isPrefixed := prefixedPostcodes[countryCode]; isPrefixed {
+		key = key[:min(len(key), lengths.listedLength)]
+	}
+	return slices.DeleteFunc(x.getCities(x.postcodes.findExact(key)), func(city City) bool {
+		return city.Region.CountryCode != countryCode
+	})
+}
+
+// FindRegions returns the regions that have a name or a letter code with this key. The caller must not modify them.
+func (x *Index) FindRegions(key string) []Region {
+	return x.regionsByKey[key]
+}
+
+// FindCountry returns the code of the country that has a name with this key, or "".
+func (x *Index) FindCountry(key string) string {
+	return x.countriesByKey[key]
+}
+
+func (x *Index) getCities(matches table) []City {
+	var cities []City
+	for _, match := range slices.CompactFunc(slices.Clone(matches.entries), func(a, b entry) bool { return a.cityIndex == b.cityIndex }) {
+		cities = append(cities, x.getCity(match.cityIndex))
+	}
+	return cities
+}
+
+func (x *Index) getCity(cityIndex uint32) City {
+	record := x.cities[cityIndex]
+	return City{
+		Name: x.getString(record.name), Region: x.regions[record.regionIndex],
+		Lat: record.lat, Lng: record.lng, Weight: float64(record.weight),
+	}
+}
+
+func (x *Index) getString(s span) string {
+	return x.strings[s.start:s.end]
+}
+
+// ToPlace returns the city with one of its postcodes, or with none. The id survives an update of the list.
+func (c City) ToPlace(postcode string) api.Place {
+	hash := fnv.New64a()
+	_, _ = fmt.Fprintln(hash, c.Region.CountryCode, c.Region.Name, c.Name, postcode)
+	return api.Place{
+		ID:   strconv.FormatUint(hash.Sum64(), 36),
+		City: c.Name, Region: c.Region.Name, RegionCode: c.Region.Code, CountryCode: c.Region.CountryCode,
+		Postcode: postcode, PostcodeIsPrefix: postcode != "" && prefixedPostcodes[c.Region.CountryCode].isIncomplete,
+		Lat: c.Lat, Lng: c.Lng,
+	}
+}
