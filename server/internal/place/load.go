@@ -29,6 +29,8 @@ const (
 	minimumPopulation = 1000
 	// populationPerPostcode ranks a city whose population is unknown, such as a ward of Tokyo.
 	populationPerPostcode = 1000
+	// metropolisWeight is a population of 100,000. People use such a city's name for its suburbs too, which have other postcodes.
+	metropolisWeight = 5
 )
 
 // completePostcodeCountries have every postcode in the list, so a city with one there has no other.
@@ -133,7 +135,7 @@ func (b *indexBuilder) addPostcode(countryCode, postcode string) {
 	city := &b.index.cities[len(b.index.cities)-1]
 	city.weight = max(city.weight, calculateWeight(b.postcodeCount*populationPerPostcode))
 	city.onlyPostcode = span{}
-	if b.postcodeCount == 1 && slices.Contains(completePostcodeCountries, countryCode) {
+	if b.postcodeCount == 1 && city.weight < metropolisWeight && slices.Contains(completePostcodeCountries, countryCode) {
 		city.onlyPostcode = key
 	}
 }

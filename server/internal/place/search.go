@@ -10,8 +10,8 @@ import (
 	"guixa/server/internal/api"
 )
 
-// minimumTypoLength is the shortest key to correct: one edit turns a shorter one into too many names.
-const minimumTypoLength = 4
+// minimumWordLength is the shortest key to correct: one edit turns a shorter one into too many names.
+const minimumWordLength = 4
 
 // regionFilter reports whether a region's cities may match.
 type regionFilter func(region *Region) bool
@@ -108,11 +108,13 @@ func (x *Index) searchNames(words []string, filter regionFilter) []match {
 }
 
 func (x *Index) rankNames(best *ranking, names table, query nameQuery) {
+	// A very short key is more often the start of a name than a whole one.
+	wholeNameBonus := exactBonus * min(1, float32(len(query.key))/minimumWordLength)
 	for _, e := range names.entries {
 		if city := &x.cities[e.cityIndex]; query.filter(&x.regions[city.regionIndex]) {
 			score := city.weight + query.bonus
 			if len(names.getKey(e)) == len(query.key) {
-				score += exactBonus
+				score += wholeNameBonus
 			}
 			best.add(match{score: score, cityIndex: e.cityIndex, postcode: city.onlyPostcode})
 		}
@@ -122,7 +124,7 @@ func (x *Index) rankNames(best *ranking, names table, query nameQuery) {
 // rankCorrections tries every key that is one deletion, transposition, substitution or insertion from the query's.
 func (x *Index) rankCorrections(best *ranking, query nameQuery) {
 	key := query.key
-	if len(key) < minimumTypoLength || !isASCII(key) {
+	if len(key) < minimumWordLength || !isASCII(key) {
 		return
 	}
 	names := x.names
