@@ -11,7 +11,11 @@ function createProject(platform, overrides) {
     setupFiles: ['<rootDir>/tests/support/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupTests.ts'],
     modulePathIgnorePatterns: ['<rootDir>/server/bin', '<rootDir>/(dev/)?dist'],
-    moduleNameMapper: { '\\.css$': '<rootDir>/tests/support/emptyModule.js' },
+    moduleNameMapper: {
+      // Metro loads this source too. In the CommonJS build the worklets capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '\\.css$': '<rootDir>/tests/support/emptyModule.js',
+    },
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|lucide-react-native|@shopify/flash-list|@gorhom|marked|github-slugger|@jsamr|@cucumber|uuid|uqr))',

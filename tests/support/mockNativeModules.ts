@@ -9,12 +9,9 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
-// expo-router's test library installs this mock of Reanimated, which lacks useReducedMotion.
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  __esModule: true,
-  useReducedMotion: () => false,
-}));
+// expo-router's test library swaps Reanimated for this mock, on which bottom sheets crash. The real
+// module runs under jest.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 jest.mock('expo-clipboard', () => {
