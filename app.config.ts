@@ -17,7 +17,7 @@ const DEVELOPMENT_DEFAULTS = {
 
 /** Expo sets NODE_ENV to production for every export and release build. */
 function getRequiredSetting(name: keyof typeof DEVELOPMENT_DEFAULTS): string {
-  const { [name]: value } = process.env;
+  const value = process.env[name];
   if (value) return value;
   if (process.env.NODE_ENV === 'production') {
     throw new Error(`${name} must be set in the environment for a release build`);

@@ -120,6 +120,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The rule protects inlined variables, and this file runs in Node.
+    files: ['app.config.ts'],
+    rules: { 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
     // jest.mock factories are hoisted above the imports, so they must require what they use.
     files: ['**/*.test.{ts,tsx}', 'tests/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
