@@ -12,6 +12,7 @@ sql:
         emit_pointers_for_null_types: true
         omit_unused_structs: true
         initialisms: [id, url, vnd]
+        inflection_exclude_table_names: [media]
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, nullable: true, go_type: github.com/google/uuid.NullUUID }

@@ -17,3 +17,9 @@ sql:
           - { db_type: uuid, nullable: true, go_type: github.com/google/uuid.NullUUID }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - { db_type: pg_catalog.interval, go_type: time.Duration }
+          - { column: cargo_scans.attempt, go_type: int }
+          - { column: cargo_scans.status, go_type: guixa/server/internal/api.ScanStatus }
+          - { column: cargo_scans.error_code, go_type: guixa/server/internal/api.ErrorCode }
+          - column: cargo_scans.findings
+            go_type: { import: guixa/server/internal/customs, type: Finding, slice: true }
