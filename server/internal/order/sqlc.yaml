@@ -17,3 +17,18 @@ sql:
           - { db_type: uuid, nullable: true, go_type: github.com/google/uuid.NullUUID }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - { db_type: pg_catalog.int4, go_type: int }
+          - { db_type: pg_catalog.int8, go_type: int }
+          - { db_type: date, go_type: time.Time }
+          - { column: '*.status', go_type: guixa/server/internal/api.OrderStatus }
+          - { column: '*.mode', go_type: guixa/server/internal/api.Mode }
+          - { column: '*.sender', go_type: guixa/server/internal/api.Address }
+          - { column: '*.receiver', go_type: guixa/server/internal/api.Address }
+          - { column: '*.dimensions_cm', go_type: { import: guixa/server/internal/api, type: Dimensions, pointer: true } }
+          - { column: '*.declaration', go_type: { import: guixa/server/internal/api, type: Declaration, pointer: true } }
+          - { column: '*.flagged_items', go_type: { import: guixa/server/internal/customs, type: Finding, slice: true } }
+          - { column: '*.events', go_type: { import: guixa/server/internal/api, type: StatusEvent, slice: true } }
+        rename:
+          orders_with_event: Order
+          ids: IDs
+          order: StoredOrder
