@@ -134,12 +134,15 @@ func selectOption(quote api.Quote, input api.OrderInput) (api.QuoteOption, error
 
 // allocateCode runs outside the booking's transaction, which would otherwise lock the counter that all users share.
 func (s *Service) allocateCode(ctx context.Context, now time.Time) (string, error) {
-	localTime := now.In(originZone)
-	number, err := s.queries.AllocateCodeNumber(ctx, localTime)
+	number, err := s.queries.AllocateCodeNumber(ctx, now.In(originZone))
 	if err != nil {
 		return "", fmt.Errorf("allocate order code: %w", err)
 	}
-	return fmt.Sprintf("UC-%s-%04d", localTime.Format("060102"), number), nil
+	return formatCode(now, number), nil
+}
+
+func formatCode(createdAt time.Time, number int) string {
+	return fmt.Sprintf("UC-%s-%04d", createdAt.In(originZone).Format("060102"), number)
 }
 
 func buildInsertParams(row orderdb.Order, requestHash []byte) orderdb.InsertOrderParams {
