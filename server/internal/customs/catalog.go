@@ -1,7 +1,6 @@
 package customs
 
 import (
-	"strings"
 	"sync"
 
 	"guixa/server/internal/api"
@@ -15,7 +14,9 @@ type itemKind struct {
 	nameEn     string
 	synonymsVi []string
 	synonymsEn []string
-	hsCode     string
+	// productNames are brands and ingredients that imply the kind, such as "panadol".
+	productNames []string
+	hsCode       string
 }
 
 type catalog struct {
@@ -27,13 +28,14 @@ var getCatalog = sync.OnceValue(func() catalog {
 	loaded := catalog{kindsByID: map[string]*itemKind{}}
 	for _, row := range mustReadTable("item_kinds.csv") {
 		kind := &itemKind{
-			id:         row["item_kind"],
-			category:   api.Category(row["category"]),
-			nameVi:     row["name_vi"],
-			nameEn:     row["name_en"],
-			synonymsVi: strings.Split(row["synonyms_vi"], "|"),
-			synonymsEn: strings.Split(row["synonyms_en"], "|"),
-			hsCode:     row["hs_code"],
+			id:           row["item_kind"],
+			category:     api.Category(row["category"]),
+			nameVi:       row["name_vi"],
+			nameEn:       row["name_en"],
+			synonymsVi:   splitPhrases(row["synonyms_vi"]),
+			synonymsEn:   splitPhrases(row["synonyms_en"]),
+			productNames: splitPhrases(row["product_names"]),
+			hsCode:       row["hs_code"],
 		}
 		loaded.kinds = append(loaded.kinds, kind)
 		loaded.kindsByID[kind.id] = kind

@@ -11,6 +11,7 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"guixa/server/internal/address"
 	"guixa/server/internal/api"
 	"guixa/server/internal/customs/customsdb"
 	"guixa/server/internal/text"
@@ -49,6 +50,15 @@ func (s *Service) CheckText(ctx context.Context, destinationCode, description st
 	return s.checkItems(ctx, destinationCode, parseItems(description))
 }
 
+// CheckTypedList is CheckText for a destinationCode that is not yet validated, with the notes in language.
+func (s *Service) CheckTypedList(ctx context.Context, destinationCode, description string, language api.Language) ([]api.CheckedItem, error) {
+	if err := address.ValidateDestination("destination_code", destinationCode); err != nil {
+		return nil, err
+	}
+	findings, err := s.CheckText(ctx, destinationCode, description)
+	return LocalizeFindings(findings, language), err
+}
+
 // CheckModelItem cross-checks the model's verdict against the rules for its category, its kind and the kinds in its name.
 func (s *Service) CheckModelItem(ctx context.Context, destinationCode string, modelItem ModelItem) (Finding, error) {
 	findings, err := s.checkItems(ctx, destinationCode, []item{convertModelItem(modelItem)})
@@ -80,10 +90,11 @@ func convertModelItem(modelItem ModelItem) item {
 func (s *Service) checkItems(ctx context.Context, destinationCode string, items []item) ([]Finding, error) {
 	parameters := customsdb.ListApplicableRulesParams{DestinationCode: destinationCode}
 	for _, checked := range items {
-		parameters.Categories = append(parameters.Categories, string(checked.category))
+		for _, category := range checked.listCategories() {
+			parameters.Categories = append(parameters.Categories, string(category))
+		}
 		for _, kind := range checked.kinds {
 			parameters.ItemKinds = append(parameters.ItemKinds, kind.id)
-			parameters.Categories = append(parameters.Categories, string(kind.category))
 		}
 	}
 	rules, err := s.queries.ListApplicableRules(ctx, parameters)

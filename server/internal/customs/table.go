@@ -5,6 +5,7 @@ import (
 	"embed"
 	"encoding/csv"
 	"fmt"
+	"strings"
 )
 
 //go:embed data
@@ -29,4 +30,9 @@ func mustReadTable(fileName string) []map[string]string {
 		}
 	}
 	return rows
+}
+
+// splitPhrases splits a cell that lists phrases.
+func splitPhrases(cell string) []string {
+	return strings.FieldsFunc(cell, func(r rune) bool { return r == '|' })
 }

@@ -41,6 +41,14 @@ func (i *item) addKinds(kinds ...*itemKind) {
 	}
 }
 
+func (i *item) listCategories() []api.Category {
+	categories := []api.Category{i.category}
+	for _, kind := range i.kinds {
+		categories = append(categories, kind.category)
+	}
+	return categories
+}
+
 // decideVerdict returns the strictest of the item's minimum and the rules that apply to it; on a tie, the most specific.
 // rules holds rules of one destination and of allDestinations.
 func decideVerdict(checked item, rules []rule) Finding {
@@ -64,6 +72,9 @@ func decideVerdict(checked item, rules []rule) Finding {
 		decidingIndex := slices.IndexFunc(checked.kinds, func(kind *itemKind) bool { return kind.id == deciding.ItemKind })
 		kind := checked.kinds[max(decidingIndex, 0)]
 		finding.ItemKind, finding.DescriptionEn, finding.HSCode = kind.id, kind.nameEn, kind.hsCode
+		if decidingIndex > 0 {
+			finding.Category = kind.category
+		}
 	}
 	return finding
 }
@@ -73,29 +84,26 @@ func listItemRules(checked item, rules []rule) []rule {
 	var applicable []rule
 	for _, kind := range checked.kinds {
 		for _, isGlobal := range []bool{false, true} {
-			applicable = appendRule(applicable, rules, func(r rule) bool {
+			index := slices.IndexFunc(rules, func(r rule) bool {
 				return r.ItemKind == kind.id && (r.Scope == allDestinations) == isGlobal
 			})
+			if index >= 0 {
+				applicable = append(applicable, rules[index])
+			}
 		}
 	}
 	return applicable
 }
 
-// listCategoryRules returns the rule of the item's category, or consultantRule, and those of its kinds' categories.
+// listCategoryRules returns the rule, or else consultantRule, for the item's category and for each of its kinds' categories.
 func listCategoryRules(checked item, rules []rule) []rule {
-	applicable := appendRule(nil, rules, func(r rule) bool { return r.Category == checked.category })
-	if len(applicable) == 0 {
-		applicable = []rule{consultantRule}
-	}
-	for _, kind := range checked.kinds {
-		applicable = appendRule(applicable, rules, func(r rule) bool { return r.Category == kind.category })
-	}
-	return applicable
-}
-
-func appendRule(applicable, rules []rule, isApplicable func(rule) bool) []rule {
-	if index := slices.IndexFunc(rules, isApplicable); index >= 0 {
-		return append(applicable, rules[index])
+	var applicable []rule
+	for _, category := range checked.listCategories() {
+		if index := slices.IndexFunc(rules, func(r rule) bool { return r.Category == category }); index >= 0 {
+			applicable = append(applicable, rules[index])
+		} else {
+			applicable = append(applicable, consultantRule)
+		}
 	}
 	return applicable
 }

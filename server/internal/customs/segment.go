@@ -1,0 +1,108 @@
+package customs
+
+import "slices"
+
+// phrase is a run of typed words with its possible senses. It has none when the words are unknown.
+type phrase struct {
+	words  []word
+	senses []*sense
+	// role is set by resolveRoles.
+	role role
+}
+
+// findSense returns the first sense that has the role, or nil.
+func (p phrase) findSense(searched role) *sense {
+	if index := slices.IndexFunc(p.senses, func(s *sense) bool { return s.role == searched }); index >= 0 {
+		return p.senses[index]
+	}
+	return nil
+}
+
+func (p phrase) canBe(roles ...role) bool {
+	return slices.ContainsFunc(p.senses, func(s *sense) bool { return slices.Contains(roles, s.role) })
+}
+
+// The costs make segmentClause prefer known words, then few phrases, then goods, then exact diacritics.
+const (
+	unknownWordCost = 40
+	phraseCost      = 20
+	nonGoodsCost    = 2
+	bareUnitCost    = 2
+	inexactCost     = 1
+)
+
+// segmentClause splits words into the phrases of the lowest total cost; on a tie, the earlier phrase is the longer.
+// Greedy longest match would misread "mắm tôm khô bò" or "hàng gia đình".
+func segmentClause(words []word) []phrase {
+	usesDiacritics := slices.ContainsFunc(words, word.hasDiacritics)
+	// best[index] starts the cheapest segmentation of words[index:], which costs totalCosts[index].
+	best := make([]phrase, len(words))
+	totalCosts := make([]int, len(words)+1)
+	for index := len(words) - 1; index >= 0; index-- {
+		best[index], totalCosts[index] = phrase{words: words[index : index+1]}, unknownWordCost+totalCosts[index+1]
+		for _, candidate := range listCandidates(words[index:], usesDiacritics) {
+			cost := calculateCost(candidate, usesDiacritics) + totalCosts[index+len(candidate.words)]
+			if cost <= totalCosts[index] {
+				best[index], totalCosts[index] = candidate, cost
+			}
+		}
+	}
+
+	var phrases []phrase
+	for index := 0; index < len(words); index += len(best[index].words) {
+		if last := len(phrases) - 1; last >= 0 && phrases[last].senses == nil && best[index].senses == nil {
+			phrases[last].words = words[index-len(phrases[last].words) : index+1]
+		} else {
+			phrases = append(phrases, best[index])
+		}
+	}
+	return phrases
+}
+
+// listCandidates returns the listed phrases with which words starts, shortest first.
+func listCandidates(words []word, usesDiacritics bool) []phrase {
+	matches := slices.DeleteFunc(getLexicon().appendMatches(nil, words), func(s *sense) bool {
+		return !slices.EqualFunc(words[:len(s.words)], s.words, word.isCompatibleWith)
+	})
+	slices.SortStableFunc(matches, func(a, b *sense) int { return len(a.words) - len(b.words) })
+
+	var candidates []phrase
+	for _, match := range matches {
+		if len(candidates) == 0 || len(candidates[len(candidates)-1].words) < len(match.words) {
+			candidates = append(candidates, phrase{words: words[:len(match.words)]})
+		}
+		last := &candidates[len(candidates)-1]
+		last.senses = append(last.senses, match)
+	}
+	for index := range candidates {
+		candidates[index].dropInexactSenses(usesDiacritics)
+	}
+	return candidates
+}
+
+// dropInexactSenses prefers the senses that are spelled as typed. In a clause without diacritics the spelling is
+// weak evidence, so it only decides between goods: "son" is lipstick, but "cua" may still be "của".
+func (p *phrase) dropInexactSenses(usesDiacritics bool) {
+	isCompared := func(s *sense) bool { return usesDiacritics || s.role == roleGoods }
+	if slices.ContainsFunc(p.senses, func(s *sense) bool { return isCompared(s) && p.isSpelledAs(s) }) {
+		p.senses = slices.DeleteFunc(p.senses, func(s *sense) bool { return isCompared(s) && !p.isSpelledAs(s) })
+	}
+}
+
+func (p phrase) isSpelledAs(s *sense) bool {
+	return slices.EqualFunc(p.words, s.words, word.hasDiacriticsOf)
+}
+
+func calculateCost(candidate phrase, usesDiacritics bool) int {
+	cost := phraseCost
+	if !candidate.canBe(roleGoods) {
+		cost += nonGoodsCost
+	}
+	if candidate.canBe(roleUnit) {
+		cost += nonGoodsCost + bareUnitCost
+	}
+	if usesDiacritics && !candidate.isSpelledAs(candidate.senses[0]) {
+		cost += inexactCost
+	}
+	return cost
+}
