@@ -21,6 +21,9 @@ WHERE sessions.id = @session_id;
 -- name: LockUser :exec
 SELECT FROM users WHERE id = @id FOR NO KEY UPDATE;
 
+-- name: LockOrders :exec
+SELECT FROM orders WHERE user_id = @user_id FOR UPDATE;
+
 -- name: LockUserForDeletion :exec
 SELECT FROM users WHERE id = @id FOR UPDATE;
 

@@ -18,6 +18,11 @@ func (s *Server) UpdateProfile(ctx context.Context, request api.UpdateProfileReq
 	return api.UpdateProfile200JSONResponse(user), err
 }
 
+// DeleteAccount implements DELETE /me.
+func (s *Server) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, s.Accounts.DeleteAccount(ctx, getPrincipal(ctx))
+}
+
 // SetLanguage implements PUT /me/language.
 func (s *Server) SetLanguage(ctx context.Context, request api.SetLanguageRequestObject) (api.SetLanguageResponseObject, error) {
 	user, err := s.Accounts.SetLanguage(ctx, getPrincipal(ctx), *request.Body)
