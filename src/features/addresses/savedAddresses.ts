@@ -1,0 +1,55 @@
+import { infiniteQueryOptions, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+
+import {
+  deleteAddress,
+  listAddresses,
+  saveAddress,
+  updateAddress,
+  type AddressInput,
+  type SavedAddress,
+} from '@/api/generated';
+import { cursorPagination, flattenPages, updatePageItems } from '@/features/query/pagination';
+import { queryClient } from '@/features/query/queryClient';
+
+export const savedAddressesQuery = infiniteQueryOptions({
+  ...cursorPagination,
+  queryKey: ['addresses', 'list'],
+  queryFn: async ({ pageParam, signal }) =>
+    (await listAddresses({ query: { cursor: pageParam }, signal })).data,
+});
+
+/** Most used first. */
+export function useSavedAddresses() {
+  return useInfiniteQuery({ ...savedAddressesQuery, select: flattenPages });
+}
+
+/** Shows a change at once; the refetch then restores the server's order. */
+function updateCachedAddresses(
+  update: (addresses: SavedAddress[], pageIndex: number) => SavedAddress[],
+): void {
+  queryClient.setQueryData(savedAddressesQuery.queryKey, (data) => updatePageItems(data, update));
+  void queryClient.invalidateQueries({ queryKey: ['addresses'] });
+}
+
+export async function createSavedAddress(body: AddressInput): Promise<void> {
+  const { data: saved } = await saveAddress({ body });
+  updateCachedAddresses((addresses, pageIndex) => [
+    ...(pageIndex === 0 ? [saved] : []),
+    ...addresses.filter(({ id }) => id !== saved.id),
+  ]);
+}
+
+export async function updateSavedAddress(id: string, body: AddressInput): Promise<void> {
+  const { data: saved } = await updateAddress({ path: { id }, body });
+  updateCachedAddresses((addresses) =>
+    addresses.map((address) => (address.id === id ? saved : address)),
+  );
+}
+
+export function useDeleteAddress() {
+  return useMutation({
+    mutationFn: (id: string) => deleteAddress({ path: { id } }),
+    onSuccess: (_response, deletedId) =>
+      updateCachedAddresses((addresses) => addresses.filter(({ id }) => id !== deletedId)),
+  });
+}
