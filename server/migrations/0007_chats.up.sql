@@ -42,3 +42,12 @@ CREATE TABLE message_images (
 );
 
 CREATE INDEX message_images_image_path_idx ON message_images (image_path);
+
+CREATE VIEW chat_summaries AS
+SELECT id, user_id, scan_id, title, message_count, updated_at, coalesce((
+    SELECT left(messages.text, 400) FROM messages
+    WHERE messages.chat_id = chats.id AND messages.text <> ''
+    ORDER BY messages.sequence_number DESC
+    LIMIT 1
+), '')::text AS latest_text
+FROM chats;

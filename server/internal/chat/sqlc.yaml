@@ -17,3 +17,9 @@ sql:
           - { db_type: uuid, nullable: true, go_type: github.com/google/uuid.NullUUID }
           - { db_type: timestamptz, go_type: time.Time }
           - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - { db_type: pg_catalog.interval, go_type: time.Duration }
+          - { column: messages.attempt, go_type: int }
+          - { column: messages.role, go_type: guixa/server/internal/api.MessageRole }
+          - { column: messages.status, go_type: guixa/server/internal/api.MessageStatus }
+          - { column: messages.error_code, go_type: guixa/server/internal/api.ErrorCode }
+          - { column: messages.cards, go_type: { type: Card, slice: true } }
