@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Mode, QuoteOption } from '@/api/generated';
+import { modeAppearances } from '@/components/shipping/modeAppearances';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { RowContent } from '@/components/ui/ListRow';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { formatRange, formatVnd, formatWeightKg } from '@/domain/formatNumber';
+import { useLanguage } from '@/i18n/useLanguage';
+
+interface QuoteOptionCardProps {
+  option: QuoteOption;
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function QuoteOptionCard({ option, isSelected, onPress }: QuoteOptionCardProps) {
+  const { t } = useTranslation(['quote', 'common']);
+  const language = useLanguage();
+  const appearance = modeAppearances[option.mode];
+  const name = t(`common:mode.${option.mode}`);
+  const price = formatVnd(option.price_vnd, language);
+  const weight = formatWeightKg(option.chargeable_kg, language);
+  const tag = t(`tag.${option.tag}`);
+  const transit = t('common:transitDays', {
+    range: formatRange(option.transit_min, option.transit_max),
+  });
+
+  return (
+    <Card
+      onPress={onPress}
+      isSelected={isSelected}
+      accessibilityLabel={[name, price, transit, weight, tag].join(', ')}
+      className="flex-row items-center gap-3"
+    >
+      <IconTile {...appearance} />
+      <View className="flex-1 gap-0.5">
+        <WrappingRow>
+          <Text weight="semibold">{name}</Text>
+          <Text variant="section" weight="bold">
+            {price}
+          </Text>
+        </WrappingRow>
+        <WrappingRow>
+          <Text variant="caption" color="textMuted">
+            {transit} · {weight}
+          </Text>
+          <StatusChip label={tag} tone={appearance.tone} />
+        </WrappingRow>
+      </View>
+    </Card>
+  );
+}
+
+function WrappingRow({ children }: { children: ReactNode }) {
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+      {children}
+    </View>
+  );
+}
+
+export function UnavailableModeCard({ mode }: { mode: Mode }) {
+  const { t } = useTranslation(['quote', 'common']);
+  return (
+    <Card className="border-dashed">
+      <RowContent
+        title={t(`common:mode.${mode}`)}
+        subtitle={t('notAvailable')}
+        leading={<IconTile icon={modeAppearances[mode].icon} tone="neutral" />}
+      />
+    </Card>
+  );
+}
