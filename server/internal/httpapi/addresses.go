@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"guixa/server/internal/address"
+	"guixa/server/internal/address/paste"
 	"guixa/server/internal/api"
 	"guixa/server/internal/page"
 )
@@ -35,4 +36,9 @@ func (s *Server) DeleteAddress(ctx context.Context, request api.DeleteAddressReq
 func (s *Server) ValidateAddress(_ context.Context, request api.ValidateAddressRequestObject) (api.ValidateAddressResponseObject, error) {
 	normalized, fields := address.Normalize(*request.Body)
 	return api.ValidateAddress200JSONResponse(normalized), fields.Err()
+}
+
+// ParseAddress implements POST /addresses/parse.
+func (s *Server) ParseAddress(_ context.Context, request api.ParseAddressRequestObject) (api.ParseAddressResponseObject, error) {
+	return api.ParseAddress200JSONResponse(paste.Parse(s.Places, request.Body.Text, request.Body.CountryCode)), nil
 }

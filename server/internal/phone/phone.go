@@ -1,4 +1,4 @@
-// Package phone validates phone numbers and finds them in text.
+// Package phone validates phone numbers.
 package phone
 
 import (
@@ -19,6 +19,15 @@ func Normalize(raw, countryCode string) (e164 string, isValid bool) {
 		return "", false
 	}
 	return phonenumbers.Format(number, phonenumbers.E164), true
+}
+
+// NormalizeInternational returns raw in E.164 with its country, if it is a valid number that starts with + or 00.
+func NormalizeInternational(raw string) (e164, countryCode string, isValid bool) {
+	number, isValid := parseNumber(raw, "")
+	if !isValid {
+		return "", "", false
+	}
+	return phonenumbers.Format(number, phonenumbers.E164), phonenumbers.GetRegionCodeForNumber(number), true
 }
 
 func parseNumber(raw, countryCode string) (number *phonenumbers.PhoneNumber, isValid bool) {

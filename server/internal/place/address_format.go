@@ -14,11 +14,11 @@ import (
 // AddressFormat is what a country's post expects of an address.
 type AddressFormat struct {
 	RequiresPostcode bool
+	HasRegions       bool
 
 	countryCode     string
 	postcodePattern *regexp.Regexp
 	postcodeExample string
-	hasRegions      bool
 }
 
 //go:embed data/address_formats.csv
@@ -37,7 +37,7 @@ func mustParseAddressFormats(content string) map[string]AddressFormat {
 	formats := map[string]AddressFormat{}
 	for _, row := range rows[1:] {
 		format := AddressFormat{
-			countryCode: row[0], RequiresPostcode: row[1] == "true", postcodeExample: row[3], hasRegions: row[4] == "true",
+			countryCode: row[0], RequiresPostcode: row[1] == "true", postcodeExample: row[3], HasRegions: row[4] == "true",
 		}
 		if row[2] != "" {
 			format.postcodePattern = regexp.MustCompile(row[2])

@@ -45,7 +45,7 @@ func ListDestinations(servedCountries []string) api.DestinationList {
 			IsServed:         slices.Contains(servedCountries, countryCode),
 			PostcodeRequired: format.RequiresPostcode,
 			PostcodeExample:  format.postcodeExample,
-			HasRegions:       format.hasRegions,
+			HasRegions:       format.HasRegions,
 		}
 		if destination.IsServed {
 			served = append(served, destination)

@@ -1,0 +1,123 @@
+package paste
+
+import (
+	"slices"
+	"strings"
+)
+
+// Unless a comment says otherwise, a word here is a key as place.BuildKey returns it, so a phrase has no spaces.
+
+func newSet(words string) map[string]bool {
+	set := map[string]bool{}
+	for word := range strings.FieldsSeq(words) {
+		set[word] = true
+	}
+	return set
+}
+
+type labelRule struct {
+	field field
+	// needsColon marks a label that is also a common word.
+	needsColon bool
+}
+
+var labelRules = buildLabelRules(map[labelRule]string{
+	{fieldName, false}: `ten hoten hovaten nguoinhan ngnhan thongtinnguoinhan guicho goicho shipcho chuyencho name fullname
+		recipient receiver attn 氏名 名前 お名前 宛名 受取人 收件人 收货人 姓名 받는사람 받는분 수령인 수취인 이름 성명`,
+	{fieldName, true}: `to cho nn nhan khach khachhang kh consignee empfanger nom 收件者`,
+	{fieldPhone, false}: `sdt dt so sodt dienthoai sodienthoai sophone didong lienhe lh zalo phone fone tel telephone telefon
+		mobile mob cell cellphone ph handy contact whatsapp 電話 電話番号 携帯 携帯番号 手機 手机 电话 聯絡電話 联系电话 電話號碼
+		전화 전화번호 연락처 휴대폰 핸드폰`,
+	{fieldStreet, false}: `diachi dc dchi guive guiden guitoi giaoden giaotoi shipto sendto address addr adresse 住所 地址 收件地址
+		收货地址 주소`,
+	{fieldStreet, true}:  `add street streetaddress duong sonha noinhan strasse anschrift 상세주소`,
+	{fieldCity, false}:   `thanhpho tp`,
+	{fieldCity, true}:    `city town suburb stadt ort ville 市区町村 城市`,
+	{fieldRegion, false}: `bang tieubang tinh`,
+	{fieldRegion, true}:  `state province prefecture region bundesland 都道府県`,
+	{fieldPostcode, false}: `mabuudien mabuuchinh mabd mbd sobuudien buudien mazip mavung zip zipcode postcode postalcode postal plz
+		codepostal 郵便番号 郵遞區號 邮编 우편번호`,
+	{fieldCountry, false}: `quocgia nuoc`,
+	{fieldCountry, true}:  `country land`,
+	{fieldRemark, true}:   `ghichu luuy note notes email mail hang hanghoa noidung nguoigui sender from fb facebook`,
+})
+
+func buildLabelRules(phrasesByRule map[labelRule]string) map[string]labelRule {
+	rules := map[string]labelRule{}
+	for rule, phrases := range phrasesByRule {
+		for phrase := range strings.FieldsSeq(phrases) {
+			rules[phrase] = rule
+		}
+	}
+	return rules
+}
+
+// labelQualifiers can follow a label, as in "SĐT người nhận".
+var labelQualifiers = newSet(`nguoinhan ngnhan nhanhang giaohang lienhe lienlac cuthe daydu number no name phone address
+	cuaem cuaminh cuatoi cuachi cuaanh cuano cuanguoinhan`)
+
+// chatWords are spelled in lower case with their accents, which tell them from names.
+var chatWords = newSet(`ơi oi nhé nhe nhá nhen nghen nè ạ giúp giup giùm gium dùm gửi gui gởi shop ship chào xin dạ alo ok cảm cám ơn
+	chị em mình này đây là của ở với được nhận địa chỉ giao hàng thông muốn hello hi hey thanks thank tks please pls send here this`)
+
+// lowerCaseChatWords are chat as spelled here, and parts of names when they are capitalised.
+var lowerCaseChatWords = newSet(`nha cho chi anh ban bạn bên ben đi về qua sang tới đến tại nay is my it you to`)
+
+// countryPrepositions introduce a country in a sentence, as in "gửi đi Mỹ".
+var countryPrepositions = newSet(`o ben di ve qua sang toi den tai to in`)
+
+// titles precede a name. They are spelled in lower case with their accents.
+var titles = newSet(`anh chị chi em cô chú bác ông bà dì cậu bạn cháu`)
+
+// honorifics follow a name.
+var honorifics = newSet(`様 さま さん 殿 님 귀하 先生 小姐 女士 收 先生收 小姐收`)
+
+var surnames = newSet(`nguyen tran le pham hoang huynh phan vu vo dang bui do ho ngo duong ly dinh doan truong trinh dao mai luong
+	lam cao ta luu ha thai chau quach phung vuong kieu la to trieu thi van kim lee choi chen lin wang mr mrs ms mme`)
+
+// streetTypes follow a street's name.
+var streetTypes = newSet(`st street ave avenue av rd road blvd boulevard dr drive ln lane ct court way pl place pkwy parkway hwy highway
+	cir circle ter terrace tce cres crescent pde parade close trl trail sq square loop
+	strasse str allee weg platz damm ring gasse ufer chaussee ro daero gil 路 街 道 通 巷 로 길`)
+
+// streetEndings end a street's name that is written as one word.
+var streetEndings = strings.Fields(`strasse str allee weg platz damm gasse ufer straat laan gracht`)
+
+// unitWords precede the number of a house or a part of one.
+var unitWords = newSet(`apt apartment unit suite ste flat room rm floor fl level lot box no nr blk block bldg building villa sec section
+	alley phong tang`)
+
+// areaWords are in the names of buildings, districts and streets, and not in those of people.
+var areaWords = newSet(`rue jalan soi heights mansion tower plaza residence house haitsu corpo center centre village estate
+	district dist county township ward chome ku gu shi si gun eup myeon phuong`)
+
+// cjkBuildingWords are parts of the names of buildings and companies.
+var cjkBuildingWords = strings.Fields(`ビル マンション ハイツ ハイム コーポ アパート メゾン ハウス レジデンス パレス 団地 会社 丁目 公司 大樓 大厦 宿舍
+	아파트 빌라 빌딩 오피스텔 타워 기숙사 원룸`)
+
+// cjkAreaEndings end the name of a district, a street or a building, and rarely that of a person.
+var cjkAreaEndings = newSet(`区 區 市 町 郡 鄉 鎮 里 路 街 巷 段 館 荘 寮 棟 구 동 로 길 읍 면 리`)
+
+// citySuffixes are the administrative ranks that follow a city's name in East Asia.
+var citySuffixes = newSet(`shi ku machi cho mura si gun city district dist township 市 区 區 町 村 鎮 鄉 시 군`)
+
+// Countries by how their addresses are written.
+var (
+	eastAsianCountries        = newSet(`CN JP KR TW`)
+	houseNumberFirstCountries = newSet(`AU CA FR GB HK IN MY NZ PH SG TH US VN`)
+	postcodeFirstCountries    = newSet(`CZ DE FR MY NL`)
+	// In municipalityCountries a city that is also a region is the city of its districts too.
+	municipalityCountries  = newSet(`CN DE KR TH TW VN`)
+	noTrunkPrefixCountries = newSet(`CA CN CZ HK IN SG US`)
+)
+
+func isStreetWord(key string) bool {
+	return streetTypes[key] || slices.ContainsFunc(streetEndings, func(ending string) bool { return strings.HasSuffix(key, ending) })
+}
+
+func isAddressWord(key string) bool {
+	return isStreetWord(key) || unitWords[key] || areaWords[key]
+}
+
+// vietnameseHomographs are given names that spell an address word.
+var vietnameseHomographs = newSet(`phong phuong tang si`)
