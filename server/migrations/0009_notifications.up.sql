@@ -10,7 +10,7 @@ CREATE TABLE notifications (
     read_at timestamptz,
     is_push_pending boolean NOT NULL DEFAULT false,
     -- Until this time, one worker has the sole right to send the push.
-    push_lease_expires_at timestamptz NOT NULL DEFAULT '-infinity'
+    push_lease_expires_at timestamptz NOT NULL DEFAULT 'epoch'
 );
 
 CREATE INDEX notifications_inbox ON notifications (user_id, created_at, id);
