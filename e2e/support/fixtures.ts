@@ -5,14 +5,16 @@ import {
   type Page,
 } from '@playwright/test';
 
-import type { Session } from '@/api/generated';
+import type { ErrorCode, Problem, Session } from '@/api/generated';
 import type { Language } from '@/domain/language';
 
-interface OpenAppOptions extends BrowserContextOptions {
+export interface OpenAppOptions extends BrowserContextOptions {
   /** Without a session the app opens signed out. */
   session?: Session;
   url?: string;
   language?: Language;
+  /** Runs before the app loads, to hold or fail its first requests. */
+  prepare?(page: Page): Promise<unknown>;
 }
 
 /** The entries that the app and the fake token store write at sign-in. */
@@ -33,18 +35,21 @@ export const test = baseTest.extend<{ openApp(options?: OpenAppOptions): Promise
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await provide(async ({ session, url = '/', language = 'vi', ...contextOptions } = {}) => {
-      const localStorage = createStorageEntries(language, session);
-      const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: String(baseURL), localStorage }] },
-        ...contextOptions,
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error));
-      await page.goto(url);
-      return page;
-    });
+    await provide(
+      async ({ session, url = '/', language = 'vi', prepare, ...contextOptions } = {}) => {
+        const localStorage = createStorageEntries(language, session);
+        const context = await browser.newContext({
+          storageState: { cookies: [], origins: [{ origin: String(baseURL), localStorage }] },
+          ...contextOptions,
+        });
+        contexts.push(context);
+        const page = await context.newPage();
+        page.on('pageerror', (error) => pageErrors.push(error));
+        await prepare?.(page);
+        await page.goto(url);
+        return page;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     baseTest.expect(pageErrors).toEqual([]);
@@ -63,4 +68,25 @@ export async function setAirplaneMode(page: Page, isOn: boolean): Promise<void> 
     Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
     (Reflect.get(navigator, 'connection') as EventTarget).dispatchEvent(new Event('change'));
   }, !isOn);
+}
+
+/** Leaves requests to an API path unanswered, which keeps a screen loading. `*` is a wildcard. */
+export async function holdRequests(page: Page, apiPath: string): Promise<void> {
+  await page.route(`${process.env.TEST_API_BASE_URL}${apiPath}`, () => {});
+}
+
+/** Refuses requests to an API path. A status of 500 or more also raises the Offline banner. */
+export async function refuseRequests(
+  page: Page,
+  apiPath: string,
+  status = 503,
+  code: ErrorCode = 'service_unavailable',
+): Promise<void> {
+  await page.route(`${process.env.TEST_API_BASE_URL}${apiPath}`, (route) =>
+    route.fulfill({
+      status,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { title: code, status, code, detail: 'refused by the test' } satisfies Problem,
+    }),
+  );
 }

@@ -1,0 +1,96 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import path from 'node:path';
+
+import { i18n } from '@/i18n';
+import type { vi } from '@/i18n/vi';
+
+import { SCREENSHOT_DIRECTORY, writeContactSheets } from './contactSheets';
+import { expect, test, type OpenAppOptions } from './fixtures';
+
+type Namespace = keyof typeof vi;
+
+interface ScreenContext {
+  openApp(options?: OpenAppOptions): Promise<Page>;
+  /** Translates into the language being captured: `t('orders:title')`. */
+  t: TFunction<['common', ...Namespace[]]>;
+}
+
+/** Brings the app into one state, waits until that state is visible, and returns the page. */
+type OpenState = (context: ScreenContext) => Promise<Page>;
+
+const VIEWPORTS = { 390: { width: 390, height: 844 }, 320: { width: 320, height: 568 } };
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LARGE_FONT_SCALE = 1.6;
+
+/** A screenshot has no condition to wait on for the end of a JavaScript animation. */
+const ENTER_ANIMATION_MS = 600;
+const RELAYOUT_MS = 350;
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    // A phone has no document title, and scrolls by touch.
+    .disableRules(['document-title', 'scrollable-region-focusable'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+}
+
+/** The browser has no system font scale, so this enlarges each text as a phone would. */
+function scaleFonts(scale: number): void {
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')]
+    .filter((element) => element.style.fontSize && !element.closest('[role=tablist]'))
+    .map(({ style }) => style);
+  for (const style of texts) {
+    style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
+    style.lineHeight &&= `${parseFloat(style.lineHeight) * scale}px`;
+  }
+}
+
+async function captureVariants(page: Page, directory: string, fileName: string): Promise<void> {
+  async function captureVariant(variant: string): Promise<void> {
+    await page.waitForTimeout(RELAYOUT_MS);
+    await page.screenshot({ path: path.join(`${directory}-${variant}`, fileName) });
+  }
+
+  for (const [width, viewport] of Object.entries(VIEWPORTS).reverse()) {
+    await page.setViewportSize(viewport);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await captureVariant(`${colorScheme}-${width}`);
+    }
+  }
+  await page.setViewportSize(VIEWPORTS[390]);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.waitForTimeout(RELAYOUT_MS);
+  await page.evaluate(scaleFonts, LARGE_FONT_SCALE);
+  await captureVariant('large-text');
+}
+
+/**
+ * Captures each state of an area in both languages, both colour schemes, both sizes and with large
+ * text, joins the captures into contact sheets, and fails on a serious accessibility violation.
+ */
+export function describeScreens(area: string, states: Record<string, OpenState>): void {
+  for (const language of ['vi', 'en'] as const) {
+    test.describe(`${area} ${language}`, () => {
+      const directory = path.join(SCREENSHOT_DIRECTORY, 'captures', `${area}-${language}`);
+      test.afterAll(({ browser }) => writeContactSheets(browser, directory, Object.keys(states)));
+
+      for (const [stateName, openState] of Object.entries(states)) {
+        test(stateName, async ({ openApp }) => {
+          const page = await openState({
+            openApp: (options) => openApp({ language, ...options }),
+            t: i18n.getFixedT<['common', ...Namespace[]]>(language, ['common']),
+          });
+          await page.waitForTimeout(ENTER_ANIMATION_MS);
+          await captureVariants(page, directory, `${stateName}.png`);
+          if (language === 'vi') expect(await listSeriousViolations(page)).toEqual([]);
+        });
+      }
+    });
+  }
+}

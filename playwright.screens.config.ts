@@ -1,0 +1,9 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from './playwright.config';
+
+export default defineConfig(baseConfig, {
+  testDir: 'e2e/screens',
+  testMatch: '*.ts',
+  use: { actionTimeout: 20_000 },
+});
