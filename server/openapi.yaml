@@ -797,7 +797,7 @@ paths:
       operationId: listStaffOrders
       tags: [staff]
       summary: List the queue
-      description: Submitted orders come first, longest waiting first; the others follow, newest first.
+      description: Submitted orders come first, longest waiting first; the others follow, newest first. With `q`, all matches are newest first.
       parameters:
         - name: status
           in: query
@@ -1532,6 +1532,7 @@ components:
         confirmed_vnd: { type: integer, description: Present when this event set the price. }
         at: { type: string, format: date-time }
     DateRange:
+      description: An order has its expected delivery from pickup until it is delivered or cancelled.
       type: object
       required: [from, to]
       properties:
