@@ -43,6 +43,7 @@ type sense struct {
 	replacedKind  *itemKind
 	isEnglish     bool
 	isProductName bool
+	isBrand       bool
 	// takesVariety marks a generic noun, such as "áo", after which unknown words name a variety of it.
 	takesVariety bool
 }
@@ -106,6 +107,7 @@ func buildLexicon() *trieNode {
 			role:         role(row["role"]),
 			kind:         kinds.kindsByID[row["item_kind"]],
 			replacedKind: kinds.kindsByID[row["replaced_kind"]],
+			isBrand:      row["topic"] == "brand",
 		})
 	}
 	return &builder.root

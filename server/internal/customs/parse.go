@@ -143,7 +143,7 @@ func (l *listParser) addUnknown(p, previous, next phrase) {
 	switch {
 	case p.role == roleUnknown && p.isProperName() && next.role == roleGoods && next.isEnglishGoods() && l.current == nil:
 		l.prefix = append(l.prefix, p)
-	case l.current != nil && l.pendingQuantity == 0 && l.current.absorbsUnknown(p, previous):
+	case l.current != nil && l.pendingQuantity == 0 && l.current.absorbsUnknown(p, previous, next):
 		if previous.role != roleFiller || l.current.head == nil {
 			l.current.extend(p)
 		}
@@ -153,16 +153,21 @@ func (l *listParser) addUnknown(p, previous, next phrase) {
 	}
 }
 
-// absorbsUnknown reports whether p continues an unknown item, or is a proper name or a variety of a known one.
-func (m *mention) absorbsUnknown(p, previous phrase) bool {
+// absorbsUnknown reports whether p continues an unknown item, or is the variety, model or proper name of a known one.
+func (m *mention) absorbsUnknown(p, previous, next phrase) bool {
 	if m.head == nil {
-		return p.role == roleUnknown || previous.role == roleUnknown && len(p.words) == 1
+		return p.role == roleUnknown || previous.startsItem() && len(p.words) == 1
 	}
 	if p.role == roleUnlisted || len(p.words) > maxAttributeWordCount || previous.role == roleUnit || previous.role == roleLinker {
 		return false
 	}
 	isVariety := m.head.takesVariety && previous.role != roleFiller && previous.role != roleMeasure
-	return isVariety || p.isProperName() && !m.isTitleCase
+	isModel := previous.isBrandName() && (next.role == roleNumber || len(p.words) == 1 && !p.words[0].hasDiacritics())
+	return isVariety || isModel || p.isProperName() && !m.isTitleCase
+}
+
+func (p phrase) isBrandName() bool {
+	return slices.ContainsFunc(p.senses, func(s *sense) bool { return s.isBrand || s.isProductName })
 }
 
 // isProperName reports whether each word of p starts with a capital.

@@ -49,14 +49,20 @@ func (p phrase) isEnglishGoods() bool {
 	return slices.ContainsFunc(p.senses, func(s *sense) bool { return s.isEnglish })
 }
 
+// startsProperName reports whether p only resembles a listed word, as "Tiên" of "Tiên Lãng" resembles "tiền".
+func startsProperName(p, next phrase) bool {
+	return len(p.words) == 1 && p.words[0].hasDiacritics() && !p.isSpelledAs(p.senses[0]) &&
+		p.isProperName() && next.isUnknown() && next.isProperName()
+}
+
 // defaultRoleOrder ranks the senses that the context does not decide.
 var defaultRoleOrder = []role{
-	roleCount, roleTrailingCount, roleMeasure, roleConjunction, roleLinker, roleFiller,
-	roleGoods, roleUnlisted, roleModifier, roleNumber, roleUnit, roleDescriptor, roleIntroducer,
+	roleCount, roleTrailingCount, roleConjunction, roleLinker, roleFiller,
+	roleGoods, roleMeasure, roleUnlisted, roleModifier, roleNumber, roleUnit, roleDescriptor, roleIntroducer,
 }
 
 func selectRole(p phrase, context roleContext) role {
-	if p.isUnknown() {
+	if p.isUnknown() || context.followsItem && startsProperName(p, context.next) {
 		return roleUnknown
 	}
 	next := context.next

@@ -32,6 +32,7 @@ type Service struct {
 
 // NewService returns a Service that uses deps.
 func NewService(deps Dependencies) *Service {
+	getLexicon() // Built now, so that the first check does not wait for it.
 	return &Service{deps: deps, queries: customsdb.New(deps.Pool)}
 }
 

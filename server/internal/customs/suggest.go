@@ -47,7 +47,7 @@ var getCompletions = sync.OnceValue(func() []completion {
 })
 
 // SuggestItems completes the item name with which query ends. It skips leading words, such as a quantity,
-// until some name matches. Names that start with the typed words come first, and then names in language.
+// until some name matches. Names that start with the typed words come first, then names in language, then shorter names.
 func SuggestItems(query string, language api.Language) []api.ItemSuggestion {
 	suggestions := []api.ItemSuggestion{}
 	clauses := splitClauses(text.Clean(query))
@@ -88,7 +88,7 @@ func rankCompletions(typed []word, language api.Language) []rankedCompletion {
 		matches = append(matches, match)
 	}
 	slices.SortStableFunc(matches, func(a, b rankedCompletion) int {
-		return cmp.Or(a.wordIndex-b.wordIndex, a.languagePenalty-b.languagePenalty)
+		return cmp.Or(a.wordIndex-b.wordIndex, a.languagePenalty-b.languagePenalty, len(a.words)-len(b.words))
 	})
 	return matches
 }
