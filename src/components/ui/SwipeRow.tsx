@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Card } from './Card';
@@ -17,11 +17,19 @@ interface SwipeRowProps {
   actions: readonly SwipeAction[];
   onPress: () => void;
   accessibilityLabel?: string;
+  /** Buttons under `children`, outside the pressable area. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A pressable card whose left swipe reveals `actions`, which are also accessibility actions. */
-export function SwipeRow({ actions, onPress, accessibilityLabel, children }: SwipeRowProps) {
+export function SwipeRow({
+  actions,
+  onPress,
+  accessibilityLabel,
+  footer,
+  children,
+}: SwipeRowProps) {
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isRevealedRef = useRef(false);
 
@@ -34,6 +42,14 @@ export function SwipeRow({ actions, onPress, accessibilityLabel, children }: Swi
     if (isRevealedRef.current) return;
     onPress();
   }
+
+  const pressableProps = {
+    onPress: handlePress,
+    accessibilityLabel,
+    accessibilityActions: actions.map(({ label }) => ({ name: label, label })),
+    onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
+      runAction(actions.find(({ label }) => label === nativeEvent.actionName)),
+  };
 
   return (
     <Swipeable
@@ -60,16 +76,16 @@ export function SwipeRow({ actions, onPress, accessibilityLabel, children }: Swi
         </View>
       )}
     >
-      <Card
-        onPress={handlePress}
-        accessibilityLabel={accessibilityLabel}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          runAction(actions.find(({ label }) => label === nativeEvent.actionName))
-        }
-      >
-        {children}
-      </Card>
+      {footer ? (
+        <Card className="gap-3">
+          <Pressable role="button" className="active:opacity-60" {...pressableProps}>
+            {children}
+          </Pressable>
+          {footer}
+        </Card>
+      ) : (
+        <Card {...pressableProps}>{children}</Card>
+      )}
     </Swipeable>
   );
 }

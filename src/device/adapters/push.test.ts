@@ -10,6 +10,7 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
@@ -25,6 +26,7 @@ function createNotification(data: object) {
 function mockPermission(granted: boolean) {
   const status = { granted } as Notifications.NotificationPermissionsStatus;
   library.requestPermissionsAsync.mockResolvedValue(status);
+  library.getPermissionsAsync.mockResolvedValue(status);
 }
 
 beforeEach(() => jest.resetAllMocks());
@@ -68,4 +70,15 @@ test('the tap that launched the app is delivered once', () => {
   expect(listener.mock.calls).toEqual([
     [{ title: 'UC-1', body: 'Đã giao', orderId: ORDER_ID, isForStaff: true }],
   ]);
+});
+
+test('register prompts only once after a denial', async () => {
+  mockPermission(false);
+  library.requestPermissionsAsync.mockClear();
+  const push = createPushService();
+
+  await push.register();
+  await push.register();
+
+  expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });

@@ -29,6 +29,7 @@ export function createPushService(): PushService {
     }),
   });
   let lastTappedId: string | undefined;
+  let hasPrompted = false;
 
   return {
     async register() {
@@ -37,7 +38,12 @@ export function createPushService(): PushService {
         name: 'Cập nhật đơn hàng',
         importance: Notifications.AndroidImportance.HIGH,
       });
-      const { granted } = await Notifications.requestPermissionsAsync();
+      // Android's prompt pauses the app, so prompting at each return to the foreground would loop.
+      const permission = hasPrompted
+        ? Notifications.getPermissionsAsync()
+        : Notifications.requestPermissionsAsync();
+      hasPrompted = true;
+      const { granted } = await permission;
       if (!granted) return null;
       try {
         const { type, data } = await Notifications.getDevicePushTokenAsync();

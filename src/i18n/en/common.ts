@@ -21,6 +21,12 @@ export const common: Translation<typeof source> = {
     title: 'Something went wrong',
     message: 'Your orders are safe. Try again, or close and reopen the app.',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirm: 'Discard changes',
+    cancel: 'Keep editing',
+  },
   notFound: {
     title: 'Page not found',
     message: 'The link may be old or mistyped.',

@@ -24,6 +24,12 @@ export const common = {
     title: 'Ứng dụng gặp trục trặc',
     message: 'Đơn hàng của bạn vẫn còn nguyên. Hãy thử lại, hoặc đóng rồi mở lại ứng dụng.',
   },
+  discard: {
+    title: 'Bỏ các thay đổi?',
+    message: 'Những gì bạn vừa nhập chưa được lưu.',
+    confirm: 'Bỏ thay đổi',
+    cancel: 'Sửa tiếp',
+  },
   notFound: {
     title: 'Không tìm thấy trang này',
     message: 'Liên kết có thể đã cũ hoặc bị gõ sai.',
