@@ -11,7 +11,7 @@ import { expect, test, type OpenAppOptions } from './fixtures';
 
 type Namespace = keyof typeof vi;
 
-interface ScreenContext {
+export interface ScreenContext {
   openApp(options?: OpenAppOptions): Promise<Page>;
   /** Translates into the language being captured: `t('orders:title')`. */
   t: TFunction<['common', ...Namespace[]]>;
