@@ -31,6 +31,10 @@ export const locationFormSchema = addressFieldsSchema
   .extend({ contact_name: optionalText, phone: optionalText })
   .transform(toAddress);
 
+export const savedAddressFormSchema = addressFieldsSchema
+  .extend({ label: optionalText })
+  .transform((values) => ({ ...toAddress(values), label: values.label }));
+
 export const NO_COORDINATES = { lat: null, lng: null, place_id: '' } as const;
 
 export function toAddressValues(address: Partial<Address> = {}): AddressValues {

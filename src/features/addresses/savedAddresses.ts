@@ -1,4 +1,5 @@
 import { infiniteQueryOptions, useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import {
   deleteAddress,
@@ -21,6 +22,17 @@ export const savedAddressesQuery = infiniteQueryOptions({
 /** Most used first. */
 export function useSavedAddresses() {
   return useInfiniteQuery({ ...savedAddressesQuery, select: flattenPages });
+}
+
+/** The API lists addresses but does not read one, so pages are loaded until `id` is found. */
+export function useSavedAddress(id: string) {
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useSavedAddresses();
+  const address = data?.find((candidate) => candidate.id === id);
+  const needsNextPage = !address && hasNextPage && !isFetching && !error;
+  useEffect(() => {
+    if (needsNextPage) void fetchNextPage();
+  }, [needsNextPage, fetchNextPage]);
+  return { address, isLoading: isFetching || needsNextPage, error, refetch };
 }
 
 /** Shows a change at once; the refetch then restores the server's order. */

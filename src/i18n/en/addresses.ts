@@ -2,6 +2,34 @@ import type { Translation } from '../Translation';
 import type { addresses as source } from '../vi/addresses';
 
 export const addresses: Translation<typeof source> = {
+  list: {
+    title: 'Saved addresses',
+    add: 'Add an address',
+    rebook: 'Rebook',
+    rebookFor: 'Rebook for {{name}}',
+    editFor: 'Edit the address of {{name}}',
+    deleteFor: 'Delete the address of {{name}}',
+    emptyTitle: 'No addresses yet',
+    emptyMessage: 'Save the addresses you send to often, and rebook in one tap.',
+  },
+  editor: {
+    editTitle: 'Edit address',
+    location: 'Deliver to',
+    receiver: 'Receiver',
+    label: 'Nickname (optional)',
+    labelPlaceholder: 'For example, Sister’s house',
+    save: 'Save address',
+    saved: 'Address saved',
+    missingTitle: 'This address is gone',
+    missingMessage: 'It may have been deleted on another phone.',
+    showList: 'View saved addresses',
+  },
+  deletion: {
+    title: 'Delete this address?',
+    message: 'Orders that you already booked keep their address.',
+    confirm: 'Delete address',
+    done: 'Address deleted',
+  },
   form: {
     country: 'Country',
     countryRequired: 'Choose a destination.',

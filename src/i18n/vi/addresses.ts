@@ -1,4 +1,32 @@
 export const addresses = {
+  list: {
+    title: 'Địa chỉ đã lưu',
+    add: 'Thêm địa chỉ',
+    rebook: 'Đặt lại',
+    rebookFor: 'Đặt lại cho {{name}}',
+    editFor: 'Sửa địa chỉ của {{name}}',
+    deleteFor: 'Xoá địa chỉ của {{name}}',
+    emptyTitle: 'Chưa có địa chỉ nào',
+    emptyMessage: 'Lưu địa chỉ hay gửi để lần sau đặt lại chỉ với một chạm.',
+  },
+  editor: {
+    editTitle: 'Sửa địa chỉ',
+    location: 'Nơi nhận',
+    receiver: 'Người nhận',
+    label: 'Tên gợi nhớ (không bắt buộc)',
+    labelPlaceholder: 'Ví dụ: Nhà chị Hai',
+    save: 'Lưu địa chỉ',
+    saved: 'Đã lưu địa chỉ',
+    missingTitle: 'Địa chỉ này không còn nữa',
+    missingMessage: 'Có thể địa chỉ đã được xoá trên máy khác.',
+    showList: 'Xem địa chỉ đã lưu',
+  },
+  deletion: {
+    title: 'Xoá địa chỉ này?',
+    message: 'Các đơn đã tạo vẫn giữ nguyên địa chỉ nhận.',
+    confirm: 'Xoá địa chỉ',
+    done: 'Đã xoá địa chỉ',
+  },
   form: {
     country: 'Quốc gia',
     countryRequired: 'Hãy chọn nước nhận.',

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { AddressInput, SavedAddress } from '@/api/generated';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { playHaptic } from '@/components/ui/haptics';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { showToast } from '@/components/ui/Toast';
+import { savedAddressFormSchema, toAddressValues } from '@/domain/addressForm';
+import { bindAddress } from '@/features/addresses/bindAddress';
+import { useIsOffline } from '@/features/connectivity/connectivity';
+import { useApiForm } from '@/features/forms/useApiForm';
+import { translateError } from '@/i18n/translateError';
+
+import { AddressPreview } from './AddressPreview';
+import { ContactFields } from './ContactFields';
+import { LocationFields } from './LocationFields';
+import { PasteAddressBar } from './PasteAddressBar';
+
+interface SavedAddressEditorProps {
+  title: string;
+  savedAddress?: SavedAddress;
+  onSave: (input: AddressInput) => Promise<void>;
+}
+
+/** The screen that adds or edits a saved address. It returns to the list after a save. */
+export function SavedAddressEditor({ title, savedAddress, onSave }: SavedAddressEditorProps) {
+  const { t } = useTranslation('addresses');
+  const isOffline = useIsOffline();
+  const { form, submit, isSubmitting, formErrorCode } = useApiForm({
+    schema: savedAddressFormSchema,
+    defaultValues: { ...toAddressValues(savedAddress), label: savedAddress?.label ?? '' },
+    async onSubmit(input) {
+      await onSave(input);
+      playHaptic('success');
+      showToast({ message: t('editor.saved') });
+      router.dismissTo('/addresses');
+    },
+  });
+  const { isDirty, isSubmitSuccessful } = form.formState;
+  const address = bindAddress(form);
+
+  return (
+    <Screen
+      title={title}
+      onBack={router.back}
+      footer={
+        <>
+          {formErrorCode && <Banner tone="danger" message={translateError(formErrorCode)} />}
+          <Button
+            label={t('editor.save')}
+            onPress={submit}
+            isLoading={isSubmitting}
+            isDisabled={isOffline}
+          />
+        </>
+      }
+    >
+      <PasteAddressBar address={address} />
+      <SectionHeader title={t('editor.location')} />
+      <Card>
+        <LocationFields address={address} />
+      </Card>
+      <AddressPreview address={address} />
+      <SectionHeader title={t('editor.receiver')} />
+      <Card className="gap-3">
+        <ContactFields address={address} />
+        <FormTextField
+          control={form.control}
+          name="label"
+          label={t('editor.label')}
+          placeholder={t('editor.labelPlaceholder')}
+          autoComplete="off"
+          returnKeyType="done"
+        />
+      </Card>
+      <DiscardGuard isActive={isDirty && !isSubmitting && !isSubmitSuccessful} />
+    </Screen>
+  );
+}
