@@ -1,5 +1,9 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 
+import { showNotificationBanner } from '@/components/notifications/showNotificationBanner';
+import { usePushRegistration } from '@/features/notifications/pushPermission';
+import { useLiveUpdates } from '@/features/notifications/useLiveUpdates';
+import { useOfflineWarmUp } from '@/features/query/useOfflineWarmUp';
 import { useCurrentUser } from '@/features/session/session';
 import { useProfileSync } from '@/features/session/useProfileSync';
 
@@ -10,9 +14,18 @@ export default function AppLayout() {
   const user = useCurrentUser();
   const hasProfile = user.full_name !== '';
   useProfileSync();
+  useOfflineWarmUp();
+  usePushRegistration();
+  useLiveUpdates(showNotificationBanner);
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack
+      screenOptions={{ headerShown: false }}
+      // Stack.Protected guards only the routes that it lists; this covers a link to any other.
+      screenLayout={({ route, children }) =>
+        hasProfile || route.name === 'profile-setup' ? children : <Redirect href="/profile-setup" />
+      }
+    >
       <Stack.Protected guard={hasProfile}>
         <Stack.Screen name="(tabs)" />
       </Stack.Protected>

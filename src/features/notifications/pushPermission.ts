@@ -1,3 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { setPushToken } from '@/api/generated';
+import { useServices } from '@/device/services';
+import { transientQueryOptions } from '@/features/query/queryClient';
 import { createUserStore } from '@/features/session/createUserStore';
 
 /** `denied` also covers a build that cannot receive pushes. */
@@ -7,4 +12,22 @@ const usePushStore = createUserStore<{ permission: PushPermission }>({ permissio
 
 export function usePushPermission(): PushPermission {
   return usePushStore((state) => state.permission);
+}
+
+/**
+ * Attaches this device's push token to the session. As a query it repeats on foreground and on
+ * reconnect, which picks up a permission changed in the system settings and a rotated token.
+ */
+export function usePushRegistration(): void {
+  const { push } = useServices();
+  useQuery({
+    ...transientQueryOptions,
+    queryKey: ['push-registration'],
+    async queryFn({ signal }) {
+      const pushToken = await push.register();
+      usePushStore.setState({ permission: pushToken ? 'granted' : 'denied' });
+      if (pushToken) await setPushToken({ body: pushToken, signal });
+      return pushToken;
+    },
+  });
 }
