@@ -12,7 +12,7 @@ import (
 	"guixa/server/internal/text"
 )
 
-// FailingMarker, in a message, makes the first attempt at its reply end early. A retry with the same id succeeds.
+// FailingMarker in a message makes the first attempt at its reply end early. A retry with the same id succeeds.
 const FailingMarker = "#fail"
 
 // wordsPerItemDelay sets the pace of a reply.

@@ -65,7 +65,8 @@ func decodeItems(decoder *json.Decoder, yield func(customs.ModelItem) bool) erro
 	if err := expectTokens(decoder, json.Delim(']'), json.Delim('}')); err != nil {
 		return err
 	}
-	if _, err := decoder.Token(); err != io.EOF { //nolint:errorlint // A failed model request may wrap io.EOF.
+	// errors.Is would also match a failed model request that wraps io.EOF.
+	if _, err := decoder.Token(); err != io.EOF {
 		return cmp.Or(err, errors.New("text follows the JSON document"))
 	}
 	return nil
