@@ -22,7 +22,7 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID, params api.ListOrd
 		UserID:            userID,
 		Status:            string(params.Status),
 		ReceiverAddressID: convertOptionalID(params.ReceiverAddressID),
-		Term:              parseSearchTerm(params.Q),
+		Pattern:           buildFirstLinePattern(parseSearchTerm(params.Q)),
 		BeforeTime:        before.Time,
 		BeforeID:          before.ID,
 		RowLimit:          int(request.RowLimit()),

@@ -83,7 +83,7 @@ FROM (
         AND (orders.created_at, orders.id) < (@before_time::timestamptz, @before_id::uuid)
         AND (@status::text = '' OR orders.status = @status::text)
         AND (sqlc.narg(receiver_address_id)::uuid IS NULL OR orders.receiver_address_id = sqlc.narg(receiver_address_id)::uuid)
-        AND strpos(split_part(search_text, E'\n', 1), @term::text) > 0
+        AND search_text LIKE @pattern::text
     ORDER BY orders.created_at DESC, orders.id DESC
     LIMIT @row_limit::integer
 ) page
@@ -114,12 +114,43 @@ WHERE id = ANY(ARRAY(
 ORDER BY created_at DESC, id DESC;
 
 -- name: SearchOrders :many
+-- A common term fills the page from the newest 15,000 index entries. One that does not is rare, so orders_search_idx
+-- yields few rows to sort; a status with fewer entries has been read whole. CASE runs only the subqueries that it needs.
+WITH newest AS NOT MATERIALIZED (
+    (
+        SELECT id, created_at, search_text FROM orders
+        WHERE @status::text = '' AND (created_at, id) < (@before_time::timestamptz, @before_id::uuid)
+        ORDER BY created_at DESC, id DESC
+        LIMIT 15000
+    ) UNION ALL (
+        SELECT id, created_at, search_text FROM orders
+        WHERE status = @status::text AND (created_at, id) < (@before_time::timestamptz, @before_id::uuid)
+        ORDER BY created_at DESC, id DESC
+        LIMIT 15000
+    )
+), newest_matches AS (
+    SELECT id FROM newest
+    WHERE search_text LIKE @pattern::text
+    ORDER BY created_at DESC, id DESC
+    LIMIT @row_limit::integer
+), all_matches AS MATERIALIZED (
+    SELECT id, created_at, status, search_text FROM orders
+    WHERE to_ngram_vector(search_text) @@ (SELECT to_ngram_query(@term::text))
+)
 SELECT * FROM orders_with_events
-WHERE id = ANY(ARRAY(
-    SELECT search_order_ids(@statuses::text[], @term::text, @before_time::timestamptz, @before_id::uuid, @row_limit::integer)
-))
-ORDER BY created_at DESC, id DESC
-LIMIT @row_limit::integer;
+WHERE id = ANY(CASE
+    WHEN (SELECT count(*) FROM newest_matches) = @row_limit::integer
+        OR (@status::text <> '' AND (SELECT count(*) FROM newest) < 15000)
+    THEN ARRAY(SELECT id FROM newest_matches)
+    ELSE ARRAY(
+        SELECT m.id FROM all_matches m
+        WHERE m.search_text LIKE @pattern::text AND @status::text IN ('', m.status)
+            AND (m.created_at, m.id) < (@before_time::timestamptz, @before_id::uuid)
+        ORDER BY m.created_at DESC, m.id DESC
+        LIMIT @row_limit::integer
+    )
+END)
+ORDER BY created_at DESC, id DESC;
 
 -- name: CountOrders :many
 SELECT status, sum(order_count)::bigint AS order_count FROM order_counts GROUP BY status;

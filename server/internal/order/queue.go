@@ -3,7 +3,6 @@ package order
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"guixa/server/internal/api"
 	"guixa/server/internal/order/orderdb"
@@ -19,19 +18,12 @@ type queueKey struct {
 // ListQueue returns a page of all users' orders. With a search term they are newest first, whatever their status.
 func (s *Service) ListQueue(ctx context.Context, params api.ListStaffOrdersParams, language api.Language) (api.OrderPage, error) {
 	request := page.Request{Cursor: params.Cursor, Limit: params.Limit}
-	var listedStatuses []string
-	for _, status := range statuses {
-		if params.Status == "" || params.Status == status {
-			listedStatuses = append(listedStatuses, string(status))
-		}
-	}
-
 	var rows []orderdb.Order
 	var err error
 	if term := parseSearchTerm(params.Q); term != "" {
-		rows, err = s.searchQueueRows(ctx, request, listedStatuses, term)
+		rows, err = s.searchQueueRows(ctx, request, params.Status, term)
 	} else {
-		rows, err = s.listQueueRows(ctx, request, listedStatuses)
+		rows, err = s.listQueueRows(ctx, request, params.Status)
 	}
 	if err != nil {
 		return api.OrderPage{}, fmt.Errorf("list order queue: %w", err)
@@ -42,17 +34,13 @@ func (s *Service) ListQueue(ctx context.Context, params api.ListStaffOrdersParam
 	return s.convertPage(rows, nextCursor, language), nil
 }
 
-func (s *Service) listQueueRows(ctx context.Context, request page.Request, listedStatuses []string) ([]orderdb.Order, error) {
+func (s *Service) listQueueRows(ctx context.Context, request page.Request, statusFilter api.OrderStatus) ([]orderdb.Order, error) {
 	key, err := page.DecodeKey(request, queueKey{IsSubmitted: true})
 	if err != nil {
 		return nil, err
 	}
-	otherStatuses := slices.DeleteFunc(slices.Clone(listedStatuses), func(status string) bool {
-		return status == string(api.OrderStatusSubmitted)
-	})
-
 	var submitted []orderdb.Order
-	if key.IsSubmitted && len(otherStatuses) < len(listedStatuses) {
+	if key.IsSubmitted && (statusFilter == "" || statusFilter == api.OrderStatusSubmitted) {
 		submitted, err = s.queries.ListSubmittedOrders(ctx, orderdb.ListSubmittedOrdersParams{
 			AfterTime: key.Time, AfterID: key.ID, RowLimit: int(request.RowLimit()),
 		})
@@ -60,8 +48,15 @@ func (s *Service) listQueueRows(ctx context.Context, request page.Request, liste
 			return submitted, err
 		}
 	}
+
 	if key.IsSubmitted {
 		key.TimeKey = page.NewestKey
+	}
+	var otherStatuses []string
+	for _, status := range listNextStatuses(api.OrderStatusSubmitted) {
+		if statusFilter == "" || statusFilter == status {
+			otherStatuses = append(otherStatuses, string(status))
+		}
 	}
 	others, err := s.queries.ListOrdersInStatuses(ctx, orderdb.ListOrdersInStatusesParams{
 		Statuses: otherStatuses, BeforeTime: key.Time, BeforeID: key.ID, RowLimit: int(request.RowLimit()),
@@ -69,7 +64,7 @@ func (s *Service) listQueueRows(ctx context.Context, request page.Request, liste
 	return append(submitted, others...), err
 }
 
-func (s *Service) searchQueueRows(ctx context.Context, request page.Request, listedStatuses []string, term string) ([]orderdb.Order, error) {
+func (s *Service) searchQueueRows(ctx context.Context, request page.Request, statusFilter api.OrderStatus, term string) ([]orderdb.Order, error) {
 	firstKey := page.NewestKey
 	if bound, hasBound := findCodeTimeBound(term); hasBound {
 		firstKey.Time = bound
@@ -79,7 +74,8 @@ func (s *Service) searchQueueRows(ctx context.Context, request page.Request, lis
 		return nil, err
 	}
 	return s.queries.SearchOrders(ctx, orderdb.SearchOrdersParams{
-		Statuses: listedStatuses, Term: term, BeforeTime: before.Time, BeforeID: before.ID, RowLimit: int(request.RowLimit()),
+		Status: string(statusFilter), Term: term, Pattern: buildPattern(term),
+		BeforeTime: before.Time, BeforeID: before.ID, RowLimit: int(request.RowLimit()),
 	})
 }
 

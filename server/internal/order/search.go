@@ -39,6 +39,16 @@ func parseSearchTerm(query string) string {
 	return term
 }
 
+// buildPattern returns the LIKE pattern that finds term anywhere in orders.search_text.
+func buildPattern(term string) string {
+	return "%" + text.EscapeLike(term) + "%"
+}
+
+// buildFirstLinePattern ignores the sender, whose name is on all of a user's own orders.
+func buildFirstLinePattern(term string) string {
+	return buildPattern(term) + "\n%"
+}
+
 // findCodeTimeBound returns a time before which every order was created whose code starts with term.
 // Starting there spares a search for a past month from reading all of that month.
 func findCodeTimeBound(term string) (bound time.Time, hasBound bool) {
