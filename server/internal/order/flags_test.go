@@ -26,7 +26,7 @@ func TestCreateOrder_FlagsProhibitedItemOfDescription(t *testing.T) {
 	t.Parallel()
 	actual := newFixture(t).sender.CreateOrder(func(input *api.OrderInput) { input.GoodsDescription = "áo len, 2 sac du phong" })
 
-	assert.Equal(t, []string{"power_bank"}, listProhibitedKinds(actual))
+	assert.Equal(t, []string{"loose_lithium_battery"}, listProhibitedKinds(actual))
 }
 
 func TestCreateOrder_FlagsOnlyRecognisedItemsOfDeclaration(t *testing.T) {
@@ -38,7 +38,7 @@ func TestCreateOrder_FlagsOnlyRecognisedItemsOfDeclaration(t *testing.T) {
 		}}
 	})
 
-	assert.Equal(t, []string{"power_bank"}, listProhibitedKinds(actual))
+	assert.Equal(t, []string{"loose_lithium_battery"}, listProhibitedKinds(actual))
 	assert.Len(t, actual.FlaggedItems, 1)
 }
 
@@ -50,7 +50,7 @@ func TestCreateOrder_ShowsLinkedScanAndItsFlagsToStaff(t *testing.T) {
 
 	actual := testserver.Decode[api.Order](f.staff.Get("/staff/orders/" + order.ID.String()))
 
-	assert.Equal(t, []string{"power_bank"}, listProhibitedKinds(actual))
+	assert.Equal(t, []string{"loose_lithium_battery"}, listProhibitedKinds(actual))
 	assert.Equal(t, scan.Items, actual.StaffDetails.Scan.Items)
 }
 

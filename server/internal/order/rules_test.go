@@ -100,12 +100,12 @@ func TestNormalizeHSCode_RejectsOtherText(t *testing.T) {
 func TestSelectFlaggedItems_ListsEachItemOnceWithStrictestFirst(t *testing.T) {
 	t.Parallel()
 	unknown := customs.Finding{Name: "Đồ lạ", Verdict: api.VerdictRestricted}
-	prohibited := customs.Finding{Name: "Power bank", ItemKind: "power_bank", Verdict: api.VerdictProhibited}
+	prohibited := customs.Finding{Name: "Power bank", ItemKind: "loose_lithium_battery", Verdict: api.VerdictProhibited}
 
 	actual := selectFlaggedItems([]customs.Finding{
 		{Name: "áo len", ItemKind: "clothes", Verdict: api.VerdictAllowed},
 		unknown,
-		{Name: "sạc dự phòng", ItemKind: "power_bank", Verdict: api.VerdictRestricted},
+		{Name: "sạc dự phòng", ItemKind: "loose_lithium_battery", Verdict: api.VerdictRestricted},
 		{Name: "do la", Verdict: api.VerdictRestricted},
 		prohibited,
 	})
