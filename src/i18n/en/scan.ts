@@ -11,5 +11,26 @@ export const scan: Translation<typeof source> = {
     allowed_one: '{{count}} allowed',
     allowed_other: '{{count}} allowed',
   },
+  photo: { label: 'Photo of the goods' },
+  camera: {
+    title: 'Camera',
+    hint: 'Fit the items in the frame, labels facing up',
+    shutter: 'Capture',
+    gallery: 'Gallery',
+    galleryFailed: 'That photo could not be opened. Choose another one.',
+    turnTorchOn: 'Turn the torch on',
+    turnTorchOff: 'Turn the torch off',
+    allow: 'Allow the camera',
+    openSettings: 'Open Settings',
+    permission: {
+      title: 'Camera access is needed',
+      message:
+        'Gửi Xa uses the camera to recognise what you are sending. Turn on camera access in Settings, or choose a photo from your gallery.',
+    },
+    failed: {
+      title: 'The camera is not working',
+      message: 'Another app may be using it. Try again, or choose a photo from your gallery.',
+    },
+  },
   row: { untitled: 'Parcel photo' },
 };
