@@ -68,7 +68,11 @@ func (m message) canExtendName(name span) bool {
 	}
 	// Some Vietnamese names spell an address word, such as Phong and Phương.
 	isGivenName := surnames[m.tokens[name.start].key] && vietnameseHomographs[next.key] && next.gapKind == gapSpace
-	return next.gapKind < gapDelimiter && (!isAddressWord(next.key) || isGivenName)
+	// A list of names can put the surname first, as in "Nguyen, Thi Kim".
+	rest := m.getSegment(name.end)
+	followsSurname := name.countTokens() == 1 && surnames[m.tokens[name.start].key] && next.gap == ", " &&
+		m.getToken(rest.end).gapKind == gapNewline && !m.containsNumber(rest)
+	return (next.gapKind < gapDelimiter || followsSurname) && (!isAddressWord(next.key) || isGivenName)
 }
 
 func (m message) readCJKName(start int) nameCandidate {
@@ -124,6 +128,9 @@ func (m message) findName(countryCode string) nameCandidate {
 
 func (m message) canStartName(index int, countryCode string) bool {
 	t, previous := m.tokens[index], m.getToken(index-1)
+	if t.gapKind == gapJoiner && m.getField(index-1) == fieldCity { // A district, as in Berlin-Marzahn.
+		return false
+	}
 	if m.isBoundary(index) || t.isChat {
 		return true
 	}
@@ -140,8 +147,8 @@ func (m message) scoreName(name nameCandidate, countryCode string) float64 {
 	hasSurname := !isSingleWord && (surnames[words[0].key] || surnames[words[len(words)-1].key])
 	isFirst, isLast := !m.containsAddress(span{0, outer.start}), !m.containsAddress(span{outer.end, len(m.tokens)})
 	isLabelled := m.tokens[outer.start].label == fieldName
-	precedesHouseNumber := m.getToken(outer.end).kind == kindNumber && m.startsStreet(outer.end) || unitWords[m.getToken(outer.end).key]
-	if !name.isDelimited && !isLabelled && !hasSurname && (isCJK || isSingleWord || !precedesHouseNumber) {
+	precedesStreet := m.getToken(outer.end).kind == kindNumber && m.startsStreet(outer.end) || isAddressWord(m.getToken(outer.end).key)
+	if !name.isDelimited && !isLabelled && !hasSurname && (isCJK || isSingleWord || !precedesStreet) {
 		return 0
 	}
 	if isFirst && isLast && !hasSurname && !isLabelled && !slices.Contains(m.fields, fieldPhone) {

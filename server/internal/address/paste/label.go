@@ -1,6 +1,7 @@
 package paste
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -10,34 +11,89 @@ import (
 func (m message) assignLabels(mentions mentions) {
 	for index := 0; index < len(m.tokens); index++ {
 		label, rule := matchPhrase(m, index, labelRules)
-		if label.countTokens() == 0 {
+		if label.countTokens() == 0 || !m.isUnassigned(label) {
 			continue
 		}
-		label = m.extendLabel(label)
-		hasColon := strings.ContainsAny(m.getToken(label.end).gap, ":=")
-		if label.end == len(m.tokens) || !hasColon && (rule.needsColon || !m.isLabelWithoutColon(label, rule.field, mentions)) {
+		label = m.extendLabel(label, rule.field, mentions)
+		if end := m.findSentenceColon(label.end); end > 0 && rule.field != fieldRemark {
+			m.assign(span{label.start, end}, fieldRemark)
+			m.tokens[end].label = rule.field
+			index = end - 1
+			continue
+		}
+		if label.end == len(m.tokens) || !m.followsColon(label.end) && (rule.needsColon || !m.isLabelWithoutColon(label, rule.field, mentions)) {
 			continue
 		}
 		if rule.field == fieldRemark {
 			label.end = m.getSegment(label.end).end
 			m.assign(label, fieldRemark)
 		} else {
-			m.assign(label, fieldLabel)
-			m.tokens[label.end].label = rule.field
+			m.assignLabel(label, rule.field)
 		}
 		index = label.end - 1
 	}
 }
 
-func (m message) extendLabel(label span) span {
+// assignLabel includes the number of a list item, as in "2. Địa chỉ:".
+func (m message) assignLabel(label span, f field) {
+	previous := m.getToken(label.start - 1)
+	if previous.kind == kindNumber && len(previous.text) == 1 && previous.gapKind == gapNewline && m.tokens[label.start].gapKind != gapNewline {
+		label.start--
+	}
+	m.assign(label, fieldLabel)
+	m.tokens[label.end].label = f
+}
+
+func (m message) followsColon(index int) bool {
+	return strings.ContainsAny(m.getToken(index).gap, ":=")
+}
+
+// findSentenceColon returns the index after the colon that ends a chat phrase at start, as in "Gửi cho em gái mình:", or 0.
+func (m message) findSentenceColon(start int) int {
+	if first := m.getToken(start); !first.isChat || first.gapKind != gapSpace || m.skipTitle(start) > start && isCapitalized(m.tokens[start+1]) {
+		return 0
+	}
+	phrase := m.getSegment(start)
+	for index := phrase.start; index < phrase.end; index++ {
+		if other, rule := matchPhrase(m, index, labelRules); other.end == phrase.end && !rule.needsColon {
+			return 0
+		}
+	}
+	if m.containsNumber(phrase) || !m.followsColon(phrase.end) {
+		return 0
+	}
+	return phrase.end
+}
+
+var linkPattern = regexp.MustCompile(`[\w.+-]+@[\w.-]+|https?://\S+`)
+
+// assignLinks keeps the words of e-mail addresses and URLs out of the other fields.
+func (m message) assignLinks() {
+	for _, offsets := range linkPattern.FindAllStringIndex(m.source, -1) {
+		for index, t := range m.tokens {
+			if t.start >= offsets[0] && t.end <= offsets[1] {
+				m.fields[index] = fieldRemark
+			}
+		}
+	}
+}
+
+// extendLabel adds the words that qualify a label, as in "SĐT người nhận", "Zalo/SĐT" and "Địa chỉ bên Nhật là".
+func (m message) extendLabel(label span, f field, mentions mentions) span {
 	for m.getToken(label.end).gapKind < gapDelimiter {
-		qualifier, _ := matchPhrase(m, label.end, labelQualifiers)
 		next := m.tokens[label.end]
+		qualifier, _ := matchPhrase(m, label.end, labelQualifiers)
+		alternative, alternativeRule := matchPhrase(m, label.end, labelRules)
+		countryEnd := mentions.findCountryEnd(label.end + 1)
 		switch {
-		case next.text == "là" || next.text == "la" || next.text == "is" || next.text == "nhận":
+		case labelLinkWords[next.text]:
 			label.end++
-		case qualifier.countTokens() > 0 && (next.key != "no" || labelRules[m.tokens[label.end-1].key].field == fieldPhone):
+		case qualifier.countTokens() > 0 && (next.key != "no" || f == fieldPhone):
 			label.end = qualifier.end
+		case next.gap == "/" && alternativeRule.field == f:
+			label.end = alternative.end
+		case next.isChat && countryPrepositions[next.key] && countryEnd > 0:
+			label.end = countryEnd
 		default:
 			return label
 		}

@@ -113,6 +113,18 @@ func (all mentions) hasStartAt(index int) bool {
 	return false
 }
 
+// findCountryEnd returns the end of the longest country name that starts at index, or 0.
+func (all mentions) findCountryEnd(index int) (end int) {
+	for _, country := range all {
+		for _, name := range country.names {
+			if name.start == index {
+				end = max(end, name.end)
+			}
+		}
+	}
+	return end
+}
+
 // listAreas returns the spans of the cities and regions.
 func (c *countryMentions) listAreas() []span {
 	var areas []span

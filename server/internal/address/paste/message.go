@@ -236,7 +236,7 @@ func (m message) listPhrases(start int) iter.Seq2[span, string] {
 		var key string
 		for index := start; index < min(start+maxPhraseLength, len(m.tokens)); index++ {
 			t := &m.tokens[index]
-			if t.kind == kindNumber || index > start && t.gapKind >= gapDelimiter {
+			if t.kind == kindNumber || index > start && t.gapKind >= gapDelimiter && t.gap != " (" {
 				return
 			}
 			if key += t.key; !yield(span{start, index + 1}, key) {

@@ -44,6 +44,7 @@ type reading struct {
 func Parse(places *place.Index, pasted, selectedCountry string) api.ParsedAddress {
 	m := newMessage(pasted)
 	found := candidates{mentions: m.findMentions(places)}
+	m.assignLinks()
 	m.assignLabels(found.mentions)
 	contactName := m.assignName(m.findLabelledName())
 	found.phones, found.postcodes = m.findPhoneCandidates(), m.findPostcodeCandidates()
@@ -99,10 +100,9 @@ func (m message) assignCountry(names []span) (isNamed bool) {
 		switch {
 		case m.fields[name.start] == fieldCity && m.getSegment(name.start) == name: // A city-state, such as Singapore.
 			isNamed = true
-		case !m.isUnassigned(name):
-		case isInSentence:
+		case isInSentence && m.fields[name.start] != fieldName:
 			isNamed = true
-		case m.isBoundary(name.start) && m.isBoundary(name.end) && !m.tokens[name.start].isChat:
+		case m.isUnassigned(name) && m.isBoundary(name.start) && m.isBoundary(name.end) && !m.tokens[name.start].isChat:
 			m.assign(name, fieldCountry)
 			isNamed = true
 		}

@@ -56,6 +56,9 @@ func buildLabelRules(phrasesByRule map[labelRule]string) map[string]labelRule {
 var labelQualifiers = newSet(`nguoinhan ngnhan nhanhang giaohang lienhe lienlac cuthe daydu number no name phone address
 	cuaem cuaminh cuatoi cuachi cuaanh cuano cuanguoinhan`)
 
+// labelLinkWords can follow a label as spelled here, and are names when they are capitalised.
+var labelLinkWords = newSet(`là la is nhận`)
+
 // chatWords are spelled in lower case with their accents, which tell them from names.
 var chatWords = newSet(`ơi oi nhé nhe nhá nhen nghen nè ạ giúp giup giùm gium dùm gửi gui gởi shop ship chào xin dạ alo ok cảm cám ơn
 	chị em mình này đây là của ở với được nhận địa chỉ giao hàng thông muốn hello hi hey thanks thank tks please pls send here this`)
@@ -72,8 +75,9 @@ var titles = newSet(`anh chị chi em cô chú bác ông bà dì cậu bạn ch�
 // honorifics follow a name.
 var honorifics = newSet(`様 さま さん 殿 님 귀하 先生 小姐 女士 收 先生收 小姐收`)
 
+// surnames include the middle names and titles that mark a name as clearly.
 var surnames = newSet(`nguyen tran le pham hoang huynh phan vu vo dang bui do ho ngo duong ly dinh doan truong trinh dao mai luong
-	lam cao ta luu ha thai chau quach phung vuong kieu la to trieu thi van kim lee choi chen lin wang mr mrs ms mme`)
+	lam cao ta luu ha thai chau quach phung vuong kieu la to trieu thi van kim lee choi chen lin wang mr mrs ms mme frau herr`)
 
 // streetTypes follow a street's name.
 var streetTypes = newSet(`st street ave avenue av rd road blvd boulevard dr drive ln lane ct court way pl place pkwy parkway hwy highway
@@ -84,7 +88,7 @@ var streetTypes = newSet(`st street ave avenue av rd road blvd boulevard dr driv
 var streetEndings = strings.Fields(`strasse str allee weg platz damm gasse ufer straat laan gracht`)
 
 // unitWords precede the number of a house or a part of one.
-var unitWords = newSet(`apt apartment unit suite ste flat room rm floor fl level lot box no nr blk block bldg building villa sec section
+var unitWords = newSet(`apt apartment unit suite ste flat room rm floor level lot box no nr blk block bldg building villa sec section
 	alley phong tang`)
 
 // areaWords are in the names of buildings, districts and streets, and not in those of people.
