@@ -26,17 +26,16 @@ type nameQuery struct {
 // Search suggests places for a partly typed city or postcode, best match first. An empty countryCode searches every country.
 func (x *Index) Search(query, countryCode string) api.PlaceList {
 	inCountry := func(region *Region) bool { return countryCode == "" || region.CountryCode == countryCode }
-	var postcodeKey string
-	var nameWords []string
+	var postcodeWords, nameWords []string
 	for _, word := range splitWords(query) {
 		if containsDigit(word) && isASCII(word) {
-			postcodeKey += word
+			postcodeWords = append(postcodeWords, word)
 		} else {
 			nameWords = append(nameWords, word)
 		}
 	}
 
-	matches := x.searchPostcodes(postcodeKey, inCountry)
+	matches := x.searchPostcodes(strings.Join(postcodeWords, ""), inCountry)
 	if len(nameWords) > 0 {
 		nameKey := strings.Join(nameWords, "")
 		namedMatches := slices.DeleteFunc(slices.Clone(matches), func(m match) bool {

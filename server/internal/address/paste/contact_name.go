@@ -20,6 +20,21 @@ type nameCandidate struct {
 	isDelimited bool
 }
 
+// followsSurname reports whether the word at index continues a name, in the same case as the words before it.
+func (m message) followsSurname(index int) bool {
+	const maxDistance = 3
+	for current := index; current > index-maxDistance && m.tokens[current].gapKind == gapSpace; current-- {
+		previous := m.tokens[current-1]
+		if previous.kind != kindWord || previous.isChat || isCapitalized(previous) != isCapitalized(m.tokens[index]) {
+			return false
+		}
+		if surnames[previous.key] {
+			return true
+		}
+	}
+	return false
+}
+
 // skipTitle returns the index after a form of address at start. It stays in a short name such as "chị Lan" or "Anh Tuấn".
 func (m message) skipTitle(start int) int {
 	title, next := m.getToken(start), m.getToken(start+1)
@@ -66,13 +81,11 @@ func (m message) canExtendName(name span) bool {
 	if name.countTokens() == 0 {
 		return !isAddressWord(next.key) || m.tokens[name.start].label == fieldName && !unitWords[next.key]
 	}
-	// Some Vietnamese names spell an address word, such as Phong and Phương.
-	isGivenName := surnames[m.tokens[name.start].key] && vietnameseHomographs[next.key] && next.gapKind == gapSpace
 	// A list of names can put the surname first, as in "Nguyen, Thi Kim".
 	rest := m.getSegment(name.end)
-	followsSurname := name.countTokens() == 1 && surnames[m.tokens[name.start].key] && next.gap == ", " &&
+	isAfterComma := name.countTokens() == 1 && surnames[m.tokens[name.start].key] && next.gap == ", " &&
 		m.getToken(rest.end).gapKind == gapNewline && !m.containsNumber(rest)
-	return (next.gapKind < gapDelimiter || followsSurname) && (!isAddressWord(next.key) || isGivenName)
+	return (next.gapKind < gapDelimiter || isAfterComma) && (!isAddressWord(next.key) || next.isGivenName)
 }
 
 func (m message) readCJKName(start int) nameCandidate {
@@ -138,7 +151,11 @@ func (m message) canStartName(index int, countryCode string) bool {
 		return t.gapKind == gapSpace && (previous.kind != kindCJK || m.getToken(index-2).kind == kindNumber)
 	}
 	// Streets in Vietnam are named after people.
-	return t.gapKind == gapSpace && surnames[t.key] && countryCode != "VN" && (previous.kind != kindWord || isStreetWord(previous.key))
+	if t.gapKind != gapSpace || countryCode == "VN" || previous.kind == kindWord && !isStreetWord(previous.key) {
+		return false
+	}
+	followsCJK := slices.ContainsFunc(m.tokens[:index], func(t token) bool { return t.kind == kindCJK })
+	return surnames[t.key] || followsCJK && m.isNextToPhone(m.getSegment(index))
 }
 
 func (m message) scoreName(name nameCandidate, countryCode string) float64 {

@@ -104,6 +104,9 @@ func (m message) extendLabel(label span, f field, mentions mentions) span {
 // isLabelWithoutColon reports whether the text around a phrase shows that it is a label.
 func (m message) isLabelWithoutColon(label span, f field, mentions mentions) bool {
 	first, value := m.tokens[label.start], m.tokens[label.end]
+	if first.isGivenName && label.countTokens() == 1 {
+		return false
+	}
 	switch f {
 	case fieldPhone:
 		return m.countDigits(m.getDigitRun(label.end)) >= minPhoneDigitCount

@@ -60,6 +60,8 @@ type token struct {
 	// label is the field that a label directly before the token announces.
 	label  field
 	isChat bool
+	// isGivenName is set on a word that would mean something else if it did not continue a name.
+	isGivenName bool
 }
 
 // span is the tokens from start up to, but excluding, end.
@@ -98,7 +100,8 @@ func newMessage(pasted string) message {
 		t := &m.tokens[index]
 		t.text, t.gap = source[t.start:t.end], source[previous.end:t.start]
 		t.key, t.gapKind = place.BuildKey(t.text), classifyGap(previous, *t)
-		t.isChat = chatWords[strings.ToLower(t.text)] || hasCapitals && lowerCaseChatWords[t.text]
+		t.isGivenName = ambiguousGivenNames[strings.ToLower(t.text)] && (isCapitalized(*t) || !hasCapitals) && m.followsSurname(index)
+		t.isChat = !t.isGivenName && (chatWords[strings.ToLower(t.text)] || hasCapitals && lowerCaseChatWords[t.text])
 		previous = *t
 	}
 	return m
@@ -233,13 +236,14 @@ func matchPhrase[Value any](m message, start int, phrases map[string]Value) (mat
 func (m message) listPhrases(start int) iter.Seq2[span, string] {
 	const maxPhraseLength = 8
 	return func(yield func(span, string) bool) {
-		var key string
+		var key strings.Builder
 		for index := start; index < min(start+maxPhraseLength, len(m.tokens)); index++ {
 			t := &m.tokens[index]
 			if t.kind == kindNumber || index > start && t.gapKind >= gapDelimiter && t.gap != " (" {
 				return
 			}
-			if key += t.key; !yield(span{start, index + 1}, key) {
+			key.WriteString(t.key)
+			if !yield(span{start, index + 1}, key.String()) {
 				return
 			}
 		}

@@ -77,7 +77,8 @@ func (m message) canBePhone(s, run span) bool {
 }
 
 func (m message) followsUnitWord(index int) bool {
-	return !m.isBoundary(index) && (unitWords[m.getToken(index-1).key] || strings.HasSuffix(m.tokens[index].gap, "#"))
+	previous := m.getToken(index - 1)
+	return !m.isBoundary(index) && (unitWords[previous.key] && !previous.isGivenName || strings.HasSuffix(m.tokens[index].gap, "#"))
 }
 
 func (m message) newPhoneCandidate(s, run span) phoneCandidate {

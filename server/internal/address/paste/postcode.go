@@ -79,7 +79,7 @@ func (f localityFinder) scorePostcode(p postcodeMention, l locality) float64 {
 	isNextToCountry := slices.ContainsFunc(f.countryNames, func(name span) bool { return f.areAdjacent(name, p.span) })
 	precedesUnlistedCity := postcodeFirstCountries[f.countryCode] && !l.hasCity() && !f.isBoundary(p.end) && next.kind == kindWord &&
 		f.containsNumber(span{0, p.start})
-	isUnitNumber := next.gapKind == gapNone && (next.kind == kindWord || strings.Contains("号號호동楼樓室巷弄番층", next.text))
+	isUnitNumber := next.gapKind == gapNone && (next.kind == kindWord || cjkCounters[next.key])
 	startsStreet := houseNumberFirstCountries[f.countryCode] && next.kind == kindWord && !f.isBoundary(p.end) && !precedesUnlistedCity
 	region := l.getRegion()
 

@@ -95,6 +95,9 @@ var unitWords = newSet(`apt apartment unit suite ste flat room rm floor level lo
 var areaWords = newSet(`rue jalan soi heights mansion tower plaza residence house haitsu corpo center centre village estate
 	district dist county township ward chome ku gu shi si gun eup myeon phuong`)
 
+// cjkCounters follow the number of a house, a floor or a room.
+var cjkCounters = newSet(`号 號 番 楼 樓 室 巷 弄 호 동 층`)
+
 // cjkBuildingWords are parts of the names of buildings and companies.
 var cjkBuildingWords = strings.Fields(`ビル マンション ハイツ ハイム コーポ アパート メゾン ハウス レジデンス パレス 団地 会社 丁目 公司 大樓 大厦 宿舍
 	아파트 빌라 빌딩 오피스텔 타워 기숙사 원룸`)
@@ -123,5 +126,6 @@ func isAddressWord(key string) bool {
 	return isStreetWord(key) || unitWords[key] || areaWords[key]
 }
 
-// vietnameseHomographs are given names that spell an address word.
-var vietnameseHomographs = newSet(`phong phuong tang si`)
+// ambiguousGivenNames also spell a label, a chat word or an address word. They are in lower case with their accents.
+var ambiguousGivenNames = newSet(`phong phương phượng phuong tăng tang sĩ si so sơ thông được dạ em hàng giao cảm chi anh nha ban sang
+	tỉnh tình tĩnh tinh bằng băng bang`)
