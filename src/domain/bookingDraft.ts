@@ -40,6 +40,10 @@ export const bookingDraftSchema = z.object({
   mode: zMode.optional(),
   goods: goodsValuesSchema,
   scanId: z.string().optional(),
+  /** The fields of `step` that the server refused at Confirm. */
+  fieldErrors: z
+    .array(z.object({ field: z.string(), code: z.string(), limit: z.number().optional() }))
+    .optional(),
 });
 
 export type BookingDraft = z.infer<typeof bookingDraftSchema>;
@@ -86,7 +90,17 @@ const FIELD_PATTERNS: [BookingStep, RegExp][] = [
   ['goods', /^(goods_description$|scan_id$|declaration)/],
 ];
 
-/** Finds the first step that edits one of `fields`, which are dotted paths of `OrderInput`. */
-export function findStepOfFields(fields: string[]): BookingStep | undefined {
-  return FIELD_PATTERNS.find(([, pattern]) => fields.some((field) => pattern.test(field)))?.[0];
+/** Finds the step that edits `field`, a dotted path of `OrderInput`. */
+export function findStepOfField(field: string): BookingStep | undefined {
+  return FIELD_PATTERNS.find(([, pattern]) => pattern.test(field))?.[0];
+}
+
+/** The change that opens the first step with a refused field, if any step has one. */
+export function buildRefusalChange(
+  fieldErrors: NonNullable<BookingDraft['fieldErrors']>,
+): Partial<BookingDraft> | undefined {
+  const listErrors = (step: BookingStep) =>
+    fieldErrors.filter(({ field }) => findStepOfField(field) === step);
+  const step = BOOKING_STEPS.find((candidate) => listErrors(candidate).length > 0);
+  return step && { step, fieldErrors: listErrors(step), returnsToReview: true };
 }

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import type { CheckedItem, Order, Verdict } from '@/api/generated';
+import type { CheckedItem, Order } from '@/api/generated';
 import { zDeclarationPurpose } from '@/api/generated/zod.gen';
 
 import { formatNumber } from './formatNumber';
 import type { Language } from './language';
 import { createNumberSchema, parseDecimal, parseVnd } from './parseNumber';
-import { cleanText } from './text';
+import { cleanText, foldAccents } from './text';
+import { VERDICTS_BY_STRICTNESS } from './verdicts';
 
 const lineValuesSchema = z.object({
   description: z.string(),
@@ -74,20 +75,24 @@ export function toGoodsValues(
   };
 }
 
-const VERDICTS_BY_SEVERITY: Verdict[] = ['prohibited', 'restricted', 'allowed'];
+function hasSameName(first: CheckedItem, second: CheckedItem): boolean {
+  return foldAccents(first.name) === foldAccents(second.name);
+}
 
 /** Lists the strictest verdicts first, and an item that the scan and the text both name once. */
 export function mergeCheckedItems(
   scannedItems: CheckedItem[],
   typedItems: CheckedItem[],
 ): CheckedItem[] {
-  const isSameItem = (first: CheckedItem, second: CheckedItem) =>
-    first.name.toLowerCase() === second.name.toLowerCase() ||
-    (first.item_kind !== undefined && first.item_kind === second.item_kind);
-  const items = [...scannedItems, ...typedItems];
-  return VERDICTS_BY_SEVERITY.flatMap((verdict) =>
+  const isRepeated = (item: CheckedItem) =>
+    scannedItems.some(
+      ({ item_kind, verdict }) =>
+        item_kind && item_kind === item.item_kind && verdict === item.verdict,
+    );
+  const items = [...scannedItems, ...typedItems.filter((item) => !isRepeated(item))];
+  return VERDICTS_BY_STRICTNESS.flatMap((verdict) =>
     items.filter((item) => item.verdict === verdict),
-  ).filter((item, index, all) => all.findIndex((other) => isSameItem(item, other)) === index);
+  ).filter((item, index, all) => all.findIndex((other) => hasSameName(item, other)) === index);
 }
 
 /** Builds a line for each item that no line of `lines` describes yet. */
@@ -103,4 +108,12 @@ export function buildMissingLines(
       hs_code: item.hs_code ?? '',
     }))
     .filter(({ description }) => !lines.some((line) => line.description === description));
+}
+
+/** Sums the lines whose quantity and unit value can be parsed. */
+export function calculateDeclaredValue(lines: DeclarationLineValues[]): number {
+  const amountSchema = lineSchema.pick({ quantity: true, unit_value_vnd: true });
+  return lines
+    .flatMap((line) => amountSchema.safeParse(line).data ?? [])
+    .reduce((total, line) => total + line.quantity * line.unit_value_vnd, 0);
 }

@@ -4,7 +4,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Mode, Quote } from '@/api/generated';
+import type { Mode, Quote, WeightBasis } from '@/api/generated';
 import { zMode } from '@/api/generated/zod.gen';
 import { Appear } from '@/components/ui/Appear';
 import { Banner } from '@/components/ui/Banner';
@@ -108,17 +108,20 @@ function QuoteOptions({ quote, selectedMode, onSelect }: QuoteOptionsProps) {
   );
 }
 
-/** One sentence for each weight that sets a price. */
+/** Names the weight that sets the prices, and a service's minimum where it applies. */
 function WeightExplanation({ quote }: { quote: Quote }) {
   const { t } = useTranslation(['quote', 'common']);
   const language = useLanguage();
-  const sentences = (['actual', 'volumetric', 'minimum'] as const).flatMap((basis) => {
-    const option = quote.options.find(({ weight_basis }) => weight_basis === basis);
-    if (!option) return [];
-    return t(`weightBasis.${basis}`, {
-      mode: t(`common:mode.${option.mode}`).toLowerCase(),
-      weight: formatWeightKg(basis === 'minimum' ? option.min_kg : option.chargeable_kg, language),
-    });
-  });
+  const findOption = (basis: WeightBasis) =>
+    quote.options.find(({ weight_basis }) => weight_basis === basis);
+  const options = [findOption('volumetric') ?? findOption('actual'), findOption('minimum')];
+  const sentences = options
+    .filter((option) => option !== undefined)
+    .map(({ mode, weight_basis, min_kg, chargeable_kg }) =>
+      t(`weightBasis.${weight_basis}`, {
+        mode: t(`common:mode.${mode}`).toLowerCase(),
+        weight: formatWeightKg(weight_basis === 'minimum' ? min_kg : chargeable_kg, language),
+      }),
+    );
   return <Banner icon={Box} message={sentences.join(' ')} />;
 }

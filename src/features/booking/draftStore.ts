@@ -1,9 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
-import type { Address } from '@/api/generated';
+import type { Address, Quote } from '@/api/generated';
 import {
   applyDraftChange,
+  BOOKING_STEPS,
   bookingDraftSchema,
   getNextStep,
   type BookingDraft,
@@ -59,9 +60,27 @@ export function updateDraft(change: Partial<BookingDraft>): void {
   useDraftStore.setState(({ draft }) => ({ draft: draft && applyDraftChange(draft, change) }));
 }
 
-export function goToNextStep(): void {
+/** Unlike `updateDraft`, this is not progress: the app also requests quotes by itself. */
+export function setDraftQuote(quote: Quote | undefined): void {
+  useDraftStore.setState(({ draft }) => ({ draft: draft && { ...draft, quote } }));
+}
+
+function goToStep(step: BookingStep): void {
+  updateDraft({ step, returnsToReview: false, fieldErrors: undefined });
+}
+
+/** Does nothing if the user has left `step` while its validation was in flight. */
+export function completeStep(step: BookingStep): void {
   const { draft } = useDraftStore.getState();
-  if (draft) updateDraft({ step: getNextStep(draft), returnsToReview: false });
+  if (draft?.step === step) goToStep(getNextStep(draft));
+}
+
+/** Returns false at the first step. */
+export function goToPreviousStep(): boolean {
+  const { draft } = useDraftStore.getState();
+  const previousStep = draft && BOOKING_STEPS[BOOKING_STEPS.indexOf(draft.step) - 1];
+  if (previousStep) goToStep(previousStep);
+  return previousStep !== undefined;
 }
 
 /** Opens one step from the review, to which Continue then returns. */

@@ -26,8 +26,8 @@ export const quote = {
   weightBasis: {
     actual: 'Cước tính theo cân nặng thực {{weight}}.',
     volumetric:
-      'Thùng cồng kềnh nên cước {{mode}} tính theo {{weight}} quy đổi. Dùng thùng nhỏ hơn sẽ rẻ hơn.',
-    minimum: 'Cước {{mode}} tính theo mức tối thiểu {{weight}}.',
+      'Thùng cồng kềnh nên {{mode}} tính theo {{weight}} quy đổi; thùng nhỏ hơn sẽ rẻ hơn.',
+    minimum: 'Cước {{mode}} tính tối thiểu {{weight}}.',
   },
   unserved: {
     title: 'Chưa có bảng giá đi {{country}}',

@@ -1,0 +1,147 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { BookingDraft } from '@/domain/bookingDraft';
+import { toGoodsValues } from '@/domain/goodsForm';
+import { toParcelValues } from '@/domain/parcelForm';
+
+import {
+  createAccount,
+  createOrder,
+  createQuote,
+  RECEIVER_ADDRESS,
+  SENDER_ADDRESS,
+} from '../../tests/support/api';
+import { describeScreens, type ScreenContext } from '../support/describeScreens';
+import { setAirplaneMode } from '../support/fixtures';
+
+const EMPTY_ADDRESS = { contact_name: '', phone: '', line: '', city: '', country_code: 'JP' };
+const LONG_RECEIVER = {
+  ...RECEIVER_ADDRESS,
+  contact_name: 'Công Tằng Tôn Nữ Nguyễn Thị Hoàng Mai Phương',
+  line: '2-7-1 Nanba, Chuo-ku, Namba Parks Tower 21F, phòng 2104',
+};
+const DECLARED_GOODS = toGoodsValues(
+  {
+    goods_description: '2 áo len, sạc dự phòng',
+    declaration: {
+      purpose: 'sale',
+      lines: [{ description: 'Sweater', quantity: 2, unit_value_vnd: 350_000, hs_code: '6110' }],
+    },
+  },
+  'vi',
+);
+
+/** Opens Booking on a stored draft, as after a restart, for an account with one saved address. */
+async function openDraft(
+  { openApp, t }: ScreenContext,
+  change: Partial<BookingDraft> & Pick<BookingDraft, 'step'>,
+  { weightKg = 2, hasReplacement = false, isQuoteGone = false } = {},
+): Promise<Page> {
+  const session = await createAccount();
+  await createOrder(session, { save_address: true });
+  const quote = await createQuote(session, { weight_kg: weightKg });
+  const draft: BookingDraft = {
+    orderId: randomUUID(),
+    hasProgress: true,
+    returnsToReview: false,
+    receiver: { ...RECEIVER_ADDRESS, contact_name: 'Trần Minh Anh' },
+    sender: SENDER_ADDRESS,
+    saveAddress: true,
+    parcel: toParcelValues(quote, 'vi'),
+    quote: isQuoteGone ? { ...quote, id: randomUUID() } : quote,
+    mode: 'air',
+    goods: toGoodsValues({ goods_description: '2 áo len' }, 'vi'),
+    ...change,
+  };
+  const entry = {
+    key: `user:${session.user.id}:store:booking`,
+    value: JSON.stringify({ draft, replacement: hasReplacement ? draft : undefined }),
+  };
+  const page = await openApp({
+    session,
+    url: '/booking',
+    async prepare(newPage) {
+      await newPage.addInitScript(({ key, value }) => localStorage.setItem(key, value), entry);
+    },
+  });
+  await page.getByText(t(`booking:steps.${change.step}`)).waitFor();
+  return page;
+}
+
+async function pressAndWait(page: Page, buttonName: string, expectedText: string): Promise<Page> {
+  await page.getByRole('button', { name: buttonName }).click();
+  await page.getByText(expectedText).first().waitFor();
+  return page;
+}
+
+describeScreens('booking', {
+  destination: (context) => openDraft(context, { step: 'destination', receiver: EMPTY_ADDRESS }),
+
+  async 'destination errors'(context) {
+    const page = await openDraft(context, { step: 'destination', receiver: EMPTY_ADDRESS });
+    return pressAndWait(page, context.t('actions.continue'), context.t('errors:required'));
+  },
+
+  service: (context) => openDraft(context, { step: 'quote' }),
+
+  contacts: (context) => openDraft(context, { step: 'contacts' }),
+
+  async 'contact errors'(context) {
+    const sender = { ...SENDER_ADDRESS, line: '', city: '' };
+    const receiver = { ...LONG_RECEIVER, phone: '' };
+    const page = await openDraft(context, { step: 'contacts', sender, receiver });
+    return pressAndWait(page, context.t('actions.continue'), context.t('errors:required'));
+  },
+
+  goods: (context) =>
+    openDraft(context, { step: 'goods', goods: toGoodsValues({ goods_description: '' }, 'vi') }),
+
+  async 'goods with a prohibited item'(context) {
+    const page = await openDraft(context, { step: 'goods', goods: DECLARED_GOODS });
+    await page.getByText(context.t('verdict.prohibited'), { exact: true }).waitFor();
+    return page;
+  },
+
+  async declaration(context) {
+    const page = await openDraft(context, { step: 'goods', goods: DECLARED_GOODS });
+    await page.getByText(context.t('verdict.prohibited'), { exact: true }).waitFor();
+    await page.getByText(context.t('booking:declaration.total')).scrollIntoViewIfNeeded();
+    return page;
+  },
+
+  async 'no scan to link'(context) {
+    const page = await openDraft(context, { step: 'goods' });
+    return pressAndWait(page, context.t('booking:scan.link'), context.t('booking:scan.emptyHint'));
+  },
+
+  review: (context) => openDraft(context, { step: 'review' }),
+
+  async 'review with a prohibited item and long values'(context) {
+    const change = { step: 'review', receiver: LONG_RECEIVER, goods: DECLARED_GOODS } as const;
+    const page = await openDraft(context, change, { weightKg: 999.5 });
+    await page.getByText(context.t('verdict.prohibited'), { exact: true }).waitFor();
+    return page;
+  },
+
+  async 'new price'(context) {
+    const { t } = context;
+    const page = await openDraft(context, { step: 'review' }, { isQuoteGone: true });
+    return pressAndWait(page, t('booking:review.confirm'), t('booking:review.newPriceTitle'));
+  },
+
+  async offline(context) {
+    const page = await openDraft(context, { step: 'review' });
+    await setAirplaneMode(page, true);
+    await page.getByText(context.t('offline.title')).last().waitFor();
+    return page;
+  },
+
+  async 'discard question'(context) {
+    const page = await openDraft(context, { step: 'contacts' });
+    return pressAndWait(page, context.t('booking:close.label'), context.t('booking:close.title'));
+  },
+
+  'replace question': (context) =>
+    openDraft(context, { step: 'contacts' }, { hasReplacement: true }),
+});

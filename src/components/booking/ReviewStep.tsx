@@ -1,0 +1,168 @@
+import Handshake from 'lucide-react-native/icons/handshake';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Package from 'lucide-react-native/icons/package';
+import Send from 'lucide-react-native/icons/send';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+
+import { CheckedItemCard } from '@/components/customs/CheckedItemCard';
+import { ProhibitedBanner } from '@/components/customs/ProhibitedBanner';
+import { modeAppearances } from '@/components/shipping/modeAppearances';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { IconTile } from '@/components/ui/IconTile';
+import { buildOrderInput, getSelectedOption, type BookingDraft } from '@/domain/bookingDraft';
+import { getCountryName } from '@/domain/country';
+import { formatAddress, formatLocality } from '@/domain/formatAddress';
+import { formatRange, formatVnd, formatWeightKg } from '@/domain/formatNumber';
+import { calculateDeclaredValue } from '@/domain/goodsForm';
+import { editStep, useDraftStore } from '@/features/booking/draftStore';
+import { useConfirmBooking, type ConfirmCallbacks } from '@/features/booking/useConfirmBooking';
+import { useGoodsCheck } from '@/features/booking/useGoodsStep';
+import { useIsOffline } from '@/features/connectivity/connectivity';
+import { useLanguage } from '@/i18n/useLanguage';
+
+import { ReviewHero } from './ReviewHero';
+import { StepScreen, type StepProps } from './StepScreen';
+import { SummaryRow } from './SummaryRow';
+
+export function ReviewStep({ initialDraft, ...callbacks }: StepProps & ConfirmCallbacks) {
+  const { t } = useTranslation('booking');
+  const language = useLanguage();
+  const isOffline = useIsOffline();
+  const draft = useDraftStore((state) => state.draft) ?? initialDraft;
+  const { confirm, isPending, errorCode, previousPriceVnd } = useConfirmBooking(callbacks);
+  const { sender, receiver, goods, scanId } = draft;
+  const check = useGoodsCheck(receiver.country_code, goods.goods_description, scanId);
+  const prohibitedItems = check.items.filter(({ verdict }) => verdict === 'prohibited');
+  const option = getSelectedOption(draft);
+
+  const footer = (
+    <>
+      {option && previousPriceVnd !== undefined && (
+        <Banner
+          tone="warning"
+          title={t('review.newPriceTitle')}
+          message={t('review.newPrice', {
+            price: formatVnd(option.price_vnd, language),
+            previousPrice: formatVnd(previousPriceVnd, language),
+          })}
+        />
+      )}
+      <Button
+        label={t('review.confirm')}
+        onPress={confirm}
+        isLoading={isPending}
+        isDisabled={isOffline}
+      />
+    </>
+  );
+
+  return (
+    <StepScreen step="review" errorCode={errorCode} footer={footer}>
+      {option && <ReviewHero sender={sender} receiver={receiver} option={option} />}
+      <ProhibitedBanner count={prohibitedItems.length} countryCode={receiver.country_code} />
+      {prohibitedItems.map((item) => (
+        <CheckedItemCard key={item.name} item={item} />
+      ))}
+      {check.hasFailed && <Banner tone="warning" message={t('goods.checkFailed')} />}
+      <PartiesCard draft={draft} />
+      <ShipmentCard draft={draft} />
+      <Banner icon={Handshake} message={t('review.partners')} />
+    </StepScreen>
+  );
+}
+
+function PartiesCard({ draft: { sender, receiver, saveAddress } }: { draft: BookingDraft }) {
+  const { t } = useTranslation('booking');
+  const language = useLanguage();
+  return (
+    <Card className="gap-3">
+      <SummaryRow
+        leading={<IconTile icon={MapPin} />}
+        overline={t('review.address')}
+        title={[receiver.line, receiver.line2].filter(Boolean).join(', ')}
+        details={[
+          `${formatLocality(receiver)}, ${getCountryName(receiver.country_code, language)}`,
+          saveAddress && t('review.addressIsSaved'),
+        ]}
+        editLabel={t('edit.address')}
+        onEdit={() => editStep('destination')}
+      />
+      <Divider />
+      <SummaryRow
+        leading={<IconTile icon={User} />}
+        overline={t('contacts.receiver')}
+        title={receiver.contact_name}
+        details={[receiver.phone]}
+        editLabel={t('edit.receiver')}
+        onEdit={() => editStep('contacts')}
+      />
+      <Divider />
+      <SummaryRow
+        leading={<IconTile icon={Send} />}
+        overline={t('contacts.sender')}
+        title={sender.contact_name}
+        details={[sender.phone, formatAddress(sender)]}
+        editLabel={t('edit.sender')}
+        onEdit={() => editStep('contacts')}
+      />
+    </Card>
+  );
+}
+
+function ShipmentCard({ draft }: { draft: BookingDraft }) {
+  const { t } = useTranslation(['booking', 'common']);
+  const language = useLanguage();
+  const { quote, goods, scanId } = draft;
+  const option = getSelectedOption(draft);
+  const declaration = buildOrderInput(draft)?.declaration;
+  const declarationSummary =
+    declaration &&
+    t('review.declaration', {
+      purpose: t(`declaration.${declaration.purpose}`),
+      count: declaration.lines.length,
+      value: formatVnd(calculateDeclaredValue(goods.declaration.lines), language),
+    });
+
+  return (
+    <Card className="gap-3">
+      {quote && option && (
+        <>
+          <SummaryRow
+            leading={<IconTile {...modeAppearances[option.mode]} />}
+            overline={t('review.service')}
+            title={[
+              t(`common:mode.${option.mode}`),
+              t('common:transitDays', {
+                range: formatRange(option.transit_min, option.transit_max),
+              }),
+            ].join(' · ')}
+            details={[
+              t('review.parcel', {
+                count: quote.packages,
+                weight: formatWeightKg(quote.weight_kg, language),
+              }),
+              t('review.chargeableWeight', {
+                weight: formatWeightKg(option.chargeable_kg, language),
+              }),
+            ]}
+            editLabel={t('edit.service')}
+            onEdit={() => editStep('quote')}
+          />
+          <Divider />
+        </>
+      )}
+      <SummaryRow
+        leading={<IconTile icon={Package} />}
+        overline={t('review.goods')}
+        title={goods.goods_description}
+        details={[scanId && t('review.hasScan'), declarationSummary]}
+        editLabel={t('edit.goods')}
+        onEdit={() => editStep('goods')}
+      />
+    </Card>
+  );
+}
