@@ -73,6 +73,14 @@ func (c *Client) Send(method, path string, body any) Response {
 	return Response{Status: response.StatusCode, Header: response.Header, Body: content, t: c.t}
 }
 
+// GetStatus makes a request and returns its status without reading the response, which may be an endless stream.
+func (c *Client) GetStatus(method, path string, body any) int {
+	c.t.Helper()
+	response := c.startRequest(c.t.Context(), method, path, body)
+	defer response.Body.Close()
+	return response.StatusCode
+}
+
 // httpClient keeps no idle connection, which would delay the server's shutdown.
 var httpClient = &http.Client{Transport: &http.Transport{DisableKeepAlives: true}}
 
