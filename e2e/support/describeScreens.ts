@@ -41,7 +41,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
 
 /** The browser has no system font scale, so this enlarges each text as a phone would. */
 function scaleFonts(scale: number): void {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir], input, textarea')]
+  const texts = [...document.querySelectorAll<HTMLElement>('[dir], span, input, textarea')]
     .filter((element) => element.style.fontSize && !element.closest('[role=tablist]'))
     .map(({ style }) => style);
   for (const style of texts) {

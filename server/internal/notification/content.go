@@ -70,6 +70,6 @@ func describeUpdate(order Order, update Update) describer {
 			subject = locale.GetStatusName(order.Status, lang)
 			body = locale.DescribeStatus(order.Status, lang) + " " + body
 		}
-		return content{title: subject + " · " + order.Code, body: strings.TrimSpace(body)}
+		return content{title: order.Code + " · " + subject, body: strings.TrimSpace(body)}
 	}
 }

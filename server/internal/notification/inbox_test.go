@@ -76,7 +76,7 @@ func TestOrderUpdate_NotifiesTheOwner(t *testing.T) {
 			require.Len(t, actual, 1)
 			assert.Equal(t, api.Notification{
 				ID: actual[0].ID, CreatedAt: actual[0].CreatedAt, OrderID: f.order.ID,
-				Title: testCase.expectedSubject + " · " + f.order.Code, Body: testCase.expectedBody,
+				Title: f.order.Code + " · " + testCase.expectedSubject, Body: testCase.expectedBody,
 			}, actual[0])
 		})
 	}
