@@ -1,21 +1,30 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { getOrder, listOrders, type Order, type OrderStatus } from '@/api/generated';
+import { getOrder, listOrders, type Order } from '@/api/generated';
+import type { OrderFilter } from '@/domain/orderFilter';
 import { cursorPagination, flattenPages } from '@/features/query/pagination';
 import { queryClient, transientQueryOptions } from '@/features/query/queryClient';
 
+const DETAIL_KEY = ['orders', 'detail'];
+
 export const getOrderQuery = (id: string) =>
   queryOptions({
-    queryKey: ['orders', 'detail', id],
+    queryKey: [...DETAIL_KEY, id],
     queryFn: async ({ signal }) => (await getOrder({ path: { id }, signal })).data,
   });
 
-function cacheOrder(order: Order): void {
+export function cacheOrder(order: Order): void {
   queryClient.setQueryData(getOrderQuery(order.id).queryKey, order);
 }
 
+export function listCachedOrders(): Order[] {
+  return queryClient
+    .getQueriesData<Order>({ queryKey: DETAIL_KEY })
+    .flatMap(([, order]) => order ?? []);
+}
+
 /** Each page also caches its orders one by one, so that they open offline. */
-export const getOrderListQuery = (filter: { status?: OrderStatus; searchText?: string } = {}) => {
+export const getOrderListQuery = (filter: OrderFilter = {}) => {
   const query = { status: filter.status, q: filter.searchText || undefined };
   return infiniteQueryOptions({
     ...cursorPagination,

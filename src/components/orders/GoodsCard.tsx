@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Declaration, DeclarationLine } from '@/api/generated';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Divider } from '@/components/ui/Divider';
+import { StatusChip } from '@/components/ui/StatusChip';
+import { Text } from '@/components/ui/Text';
+import { calculateDeclaredValue, calculateLineValue } from '@/domain/declaration';
+import { formatNumber, formatVnd } from '@/domain/formatNumber';
+import { useLanguage } from '@/i18n/useLanguage';
+
+interface GoodsCardProps {
+  description: string;
+  declaration?: Declaration;
+}
+
+export function GoodsCard({ description, declaration }: GoodsCardProps) {
+  const { t } = useTranslation('orders');
+  const language = useLanguage();
+  return (
+    <Card className="gap-2.5">
+      <View accessible>
+        <Text variant="caption" color="textMuted">
+          {t('goods.title')}
+        </Text>
+        <Text>{description}</Text>
+      </View>
+      {declaration && (
+        <>
+          <Divider />
+          <View className="flex-row items-center justify-between gap-3">
+            <Text variant="caption" color="textMuted">
+              {t('goods.declaration')}
+            </Text>
+            <StatusChip label={t(`goods.${declaration.purpose}`)} />
+          </View>
+          {declaration.lines.map((line, index) => (
+            <DeclarationRow key={index} line={line} />
+          ))}
+          <Divider />
+          <DetailRow
+            label={t('goods.total')}
+            value={formatVnd(calculateDeclaredValue(declaration), language)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+function DeclarationRow({ line }: { line: DeclarationLine }) {
+  const { t } = useTranslation('orders');
+  const language = useLanguage();
+  const details = [
+    `${formatNumber(line.quantity, language)} × ${formatVnd(line.unit_value_vnd, language)}`,
+    line.hs_code && t('goods.hsCode', { code: line.hs_code }),
+  ];
+  return (
+    <View accessible>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text weight="medium" className="max-w-full">
+          {line.description}
+        </Text>
+        <Text>{formatVnd(calculateLineValue(line), language)}</Text>
+      </View>
+      <Text variant="caption" color="textMuted">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}
