@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { getDayPeriod } from '@/domain/dayPeriod';
 import { openBooking } from '@/features/booking/startBooking';
+import { openNewChat } from '@/features/chat/openNewChat';
 import { useUnreadCount } from '@/features/notifications/inbox';
 import { openOrder } from '@/features/orders/openOrder';
 import { useOrderList } from '@/features/orders/useOrderList';
@@ -40,7 +41,7 @@ export default function HomeScreen() {
     >
       <ScanHero onScan={() => router.navigate('/scan')} />
       <ActionTiles
-        onAsk={() => router.navigate('/chats')}
+        onAsk={() => openNewChat({})}
         onQuote={() => router.navigate('/quote')}
         onBook={openBooking}
       />

@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { getOrder, listOrders, type Order } from '@/api/generated';
+import { getOrder, listOrders, type Order, type OrderPage } from '@/api/generated';
 import type { OrderFilter } from '@/domain/orderFilter';
 import { cursorPagination, flattenPages } from '@/features/query/pagination';
 import { queryClient, transientQueryOptions } from '@/features/query/queryClient';
@@ -30,8 +30,8 @@ export const getOrderListQuery = (filter: OrderFilter = {}) => {
     ...cursorPagination,
     ...((query.status ?? query.q) && transientQueryOptions),
     queryKey: ['orders', 'list', query],
-    select: flattenPages,
-    async queryFn({ pageParam, signal }) {
+    select: flattenPages<Order>,
+    async queryFn({ pageParam, signal }): Promise<OrderPage> {
       const { data } = await listOrders({ query: { ...query, cursor: pageParam }, signal });
       data.items.forEach(cacheOrder);
       return data;
