@@ -1,6 +1,6 @@
-import { queryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, queryOptions, useInfiniteQuery } from '@tanstack/react-query';
 
-import { getScan, listScans, type CargoScan } from '@/api/generated';
+import { getScan, listScans, type CargoScan, type CargoScanPage } from '@/api/generated';
 import { cursorPagination, flattenPages } from '@/features/query/pagination';
 import { queryClient } from '@/features/query/queryClient';
 
@@ -22,18 +22,25 @@ export function getScanQuery(id: string) {
   });
 }
 
-/** The user's scans, newest first. Each one also seeds its detail query, so it opens offline. */
-export function useScanList(destinationCode?: string) {
-  return useInfiniteQuery({
+/** Each listed scan also seeds its detail query, so it opens offline. */
+function getScanListQuery(destinationCode?: string) {
+  return infiniteQueryOptions({
     ...cursorPagination,
     queryKey: [...SCAN_LIST_KEY, { destinationCode }],
-    select: flattenPages,
-    async queryFn({ pageParam, signal }) {
+    async queryFn({ pageParam, signal }): Promise<CargoScanPage> {
       const query = { destination_code: destinationCode, cursor: pageParam };
       const { data } = await listScans({ query, signal });
       data.items.forEach((scan) => queryClient.setQueryData(getScanQuery(scan.id).queryKey, scan));
       return data;
     },
+  });
+}
+
+/** The user's scans, newest first. Polls while one of the newest is running. */
+export function useScanList(destinationCode?: string) {
+  return useInfiniteQuery({
+    ...getScanListQuery(destinationCode),
+    select: flattenPages<CargoScan>,
     refetchInterval: ({ state }) =>
       state.data?.pages[0]?.items.some(isScanRunning) ? POLL_INTERVAL_MS : false,
   });
