@@ -10,3 +10,10 @@ export function countVerdict(items: CheckedItem[], verdict: Verdict): number {
 export function getStrictestVerdict(items: CheckedItem[]): Verdict | undefined {
   return VERDICTS_BY_STRICTNESS.find((verdict) => countVerdict(items, verdict) > 0);
 }
+
+/** Items with the same verdict keep their order. */
+export function sortByStrictness<Item extends CheckedItem>(items: Item[]): Item[] {
+  return VERDICTS_BY_STRICTNESS.flatMap((verdict) =>
+    items.filter((item) => item.verdict === verdict),
+  );
+}

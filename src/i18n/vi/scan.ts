@@ -1,5 +1,68 @@
 export const scan = {
-  status: { analysing: 'Đang nhận diện…', failed: 'Chưa quét xong' },
+  title: 'Quét hàng',
+  destination: {
+    label: 'Nước nhận',
+    required: 'Hãy chọn nước nhận trước, vì mỗi nước có quy định riêng.',
+  },
+  mode: { label: 'Cách kiểm tra', photo: 'Bằng ảnh', names: 'Gõ tên' },
+  intro: {
+    title: 'Một tấm ảnh, biết cả thùng',
+    message: 'AI nhận ra từng món rồi đối chiếu với quy định hải quan.',
+    tips: { spread: 'Bày rời từng món', labels: 'Quay nhãn lên trên', light: 'Chụp ở chỗ đủ sáng' },
+  },
+  actions: { takePhoto: 'Chụp ảnh', retake: 'Chụp lại', askAi: 'Hỏi AI', getQuote: 'Tính cước' },
+  result: {
+    title: 'Kết quả quét',
+    partial: 'Mới nhận ra một phần',
+    itemCount_one: '{{count}} món',
+    itemCount_other: '{{count}} món',
+  },
+  summary: {
+    prohibited: 'Chưa gửi được cả thùng',
+    restricted: 'Có món cần xem kỹ trước khi gửi',
+    allowed: 'Các món này đều được gửi',
+  },
+  referenceOnly:
+    'Chỉ mang tính tham khảo. Món nào không có ở đây là chưa được kiểm tra; hải quan nước nhận quyết định cuối cùng.',
+  names: {
+    label: 'Bạn định gửi những gì?',
+    placeholder: 'Ví dụ: 2 hũ mắm tôm, sạc dự phòng, áo len',
+    examples: {
+      shrimpPaste: 'mắm tôm',
+      powerBank: 'sạc dự phòng',
+      coffee: 'cà phê',
+      porkFloss: 'chà bông',
+      sweater: 'áo len',
+    },
+    addExample: 'Thêm {{name}}',
+    empty: {
+      title: 'Gõ đến đâu, biết đến đó',
+      message: 'Ngăn cách các món bằng dấu phẩy. Gõ không dấu cũng được.',
+    },
+    noItems: {
+      title: 'Chưa thấy tên món nào',
+      message: 'Hãy gõ tên từng món, như “cà phê, áo len”.',
+    },
+    failed: 'Chưa kiểm tra được',
+    clear: 'Kiểm tra thùng khác',
+    question: 'Tôi muốn gửi đi {{country}}: {{goods}}. Cần lưu ý gì?',
+  },
+  history: {
+    title: 'Các lần quét',
+    recent: 'Quét gần đây',
+    seeAll: 'Xem tất cả',
+    unsent: 'Ảnh vừa rồi chưa tải lên được.',
+    openUnsent: 'Xem lại',
+    empty: {
+      title: 'Chưa có lần quét nào',
+      message: 'Chụp ảnh thùng hàng, kết quả sẽ được lưu ở đây.',
+    },
+  },
+  status: {
+    uploading: 'Đang tải ảnh lên…',
+    analysing: 'Đang nhận diện…',
+    failed: 'Chưa quét xong',
+  },
   verdictCount: {
     prohibited_one: '{{count}} món bị cấm',
     prohibited_other: '{{count}} món bị cấm',
@@ -8,7 +71,7 @@ export const scan = {
     allowed_one: '{{count}} món được gửi',
     allowed_other: '{{count}} món được gửi',
   },
-  photo: { label: 'Ảnh hàng gửi' },
+  photo: { open: 'Xem ảnh lớn', label: 'Ảnh hàng gửi' },
   camera: {
     title: 'Máy ảnh',
     hint: 'Để các món nằm gọn trong khung, quay nhãn lên trên',

@@ -1,0 +1,57 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+
+import { CameraCapture } from '@/components/photo/CameraCapture';
+import { Banner } from '@/components/ui/Banner';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { useServices } from '@/device/services';
+import { useIsOffline } from '@/features/connectivity/connectivity';
+import { openScan } from '@/features/scan/scanNavigation';
+import { usePhotoScan } from '@/features/scan/usePhotoScan';
+
+interface PhotoActionsProps {
+  destinationCode: string;
+  isCameraDenied: boolean;
+  /** Runs before the camera or gallery opens, and stops it by returning false. */
+  validateDestination: () => boolean;
+}
+
+export function PhotoActions({
+  destinationCode,
+  isCameraDenied,
+  validateDestination,
+}: PhotoActionsProps) {
+  const { t } = useTranslation('scan');
+  const { system } = useServices();
+  const isOffline = useIsOffline();
+  const { gallery, openCamera, cameraProps } = usePhotoScan(destinationCode, openScan);
+
+  return (
+    <>
+      {gallery.isError && <Banner tone="danger" message={t('camera.galleryFailed')} />}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon={Images}
+          label={t('camera.gallery')}
+          isLoading={gallery.isPending}
+          isDisabled={isOffline}
+          onPress={() => validateDestination() && gallery.openGallery()}
+        />
+        {isCameraDenied ? (
+          <Button icon={Settings} label={t('camera.openSettings')} onPress={system.openSettings} />
+        ) : (
+          <Button
+            icon={Camera}
+            label={t('actions.takePhoto')}
+            isDisabled={isOffline}
+            onPress={() => validateDestination() && openCamera()}
+          />
+        )}
+      </ButtonRow>
+      <CameraCapture {...cameraProps} />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useUnsentScanId } from '@/features/scan/scanAttempts';
+import { openScan, openScanHistory } from '@/features/scan/scanNavigation';
+import { useScanList } from '@/features/scan/scanQueries';
+
+import { ScanRow } from './ScanRow';
+
+const RECENT_SCAN_COUNT = 3;
+
+/** Shows nothing without scans or after a failed load; the history screen has those states. */
+export function RecentScans() {
+  const { t } = useTranslation('scan');
+  const { data: scans = [], isPending } = useScanList();
+  const unsentScanId = useUnsentScanId();
+
+  return (
+    <>
+      {unsentScanId && (
+        <Banner
+          tone="warning"
+          message={t('history.unsent')}
+          action={{ label: t('history.openUnsent'), onPress: () => openScan(unsentScanId) }}
+        />
+      )}
+      {isPending && <SkeletonCards count={1} />}
+      {scans.length > 0 && (
+        <SectionHeader
+          title={t('history.recent')}
+          trailing={
+            <Button
+              variant="text"
+              size="small"
+              label={t('history.seeAll')}
+              onPress={openScanHistory}
+            />
+          }
+        />
+      )}
+      {scans.slice(0, RECENT_SCAN_COUNT).map((scan) => (
+        <ScanRow key={scan.id} scan={scan} onPress={() => openScan(scan.id)} />
+      ))}
+    </>
+  );
+}

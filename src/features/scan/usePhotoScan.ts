@@ -1,0 +1,23 @@
+import { useState } from 'react';
+
+import { useServices, type Photo } from '@/device/services';
+
+import { startScan } from './scanAttempts';
+import { useGalleryPicker } from './useGalleryPicker';
+
+/** Starts a scan from the camera or the gallery. Spread `cameraProps` into `CameraCapture`. */
+export function usePhotoScan(destinationCode: string, onStart: (scanId: string) => void) {
+  const { photos } = useServices();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const scanPhoto = (photo: Photo) => onStart(startScan(photos, destinationCode, photo));
+
+  return {
+    gallery: useGalleryPicker(scanPhoto),
+    openCamera: () => setIsCameraOpen(true),
+    cameraProps: {
+      isOpen: isCameraOpen,
+      onClose: () => setIsCameraOpen(false),
+      onCapture: scanPhoto,
+    },
+  };
+}
