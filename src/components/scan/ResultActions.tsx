@@ -22,7 +22,7 @@ export function ResultActions({ destinationCode, subject, isDisabled }: ResultAc
   const { scanId, goods } = subject;
 
   function openChat() {
-    void openNewChat({ scanId, text: goods && t('names.question', { goods, country }) });
+    openNewChat({ scanId, text: goods && t('names.question', { goods, country }) });
   }
 
   function openQuote() {
