@@ -12,6 +12,8 @@ export interface FieldProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** Marks the control without a message, where a row of narrow fields shows it instead. */
+  isErrorHidden?: boolean;
   className?: string;
 }
 
@@ -21,10 +23,12 @@ export function Field({
   isLabelHidden = false,
   hint,
   error,
+  isErrorHidden = false,
   className = '',
   children,
 }: FieldProps & { children: ReactNode }) {
-  useAnnouncement(error && `${label}: ${error}`);
+  const message = isErrorHidden ? undefined : error;
+  useAnnouncement(message && `${label}: ${message}`);
   return (
     <View className={`gap-1.5 ${className}`}>
       {!isLabelHidden && (
@@ -33,13 +37,13 @@ export function Field({
         </Text>
       )}
       {children}
-      {error ? (
+      {message ? (
         <View role="alert" className="flex-row gap-1.5">
           <View className="pt-0.5">
             <Icon icon={CircleAlert} color="danger" size={15} />
           </View>
           <Text variant="caption" color="danger" className="flex-1">
-            {error}
+            {message}
           </Text>
         </View>
       ) : null}

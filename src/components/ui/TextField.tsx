@@ -25,6 +25,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  isErrorHidden,
   className,
   icon,
   suffix,
@@ -46,6 +47,7 @@ export function TextField({
       isLabelHidden={isLabelHidden}
       hint={hint}
       error={error}
+      isErrorHidden={isErrorHidden}
       className={className}
     >
       <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
