@@ -5,9 +5,13 @@ import (
 	"golang.org/x/text/language"
 	"golang.org/x/text/language/display"
 	"golang.org/x/text/message"
+	"time"
 
 	"guixa/server/internal/api"
 )
+
+// OriginZone is Asia/Ho_Chi_Minh, which has no daylight saving time.
+var OriginZone = time.FixedZone("Asia/Ho_Chi_Minh", 7*60*60)
 
 // Text is one text in both languages.
 type Text struct {

@@ -15,6 +15,7 @@ import (
 
 	"guixa/server/internal/address"
 	"guixa/server/internal/api"
+	"guixa/server/internal/locale"
 	"guixa/server/internal/notification"
 	"guixa/server/internal/order/orderdb"
 	"guixa/server/internal/postgres"
@@ -134,7 +135,7 @@ func selectOption(quote api.Quote, input api.OrderInput) (api.QuoteOption, error
 
 // allocateCode runs outside the booking's transaction, which would otherwise lock the counter that all users share.
 func (s *Service) allocateCode(ctx context.Context, now time.Time) (string, error) {
-	number, err := s.queries.AllocateCodeNumber(ctx, now.In(originZone))
+	number, err := s.queries.AllocateCodeNumber(ctx, now.In(locale.OriginZone))
 	if err != nil {
 		return "", fmt.Errorf("allocate order code: %w", err)
 	}
@@ -142,7 +143,7 @@ func (s *Service) allocateCode(ctx context.Context, now time.Time) (string, erro
 }
 
 func formatCode(createdAt time.Time, number int) string {
-	return fmt.Sprintf("UC-%s-%04d", createdAt.In(originZone).Format("060102"), number)
+	return fmt.Sprintf("UC-%s-%04d", createdAt.In(locale.OriginZone).Format("060102"), number)
 }
 
 func buildInsertParams(row orderdb.Order, requestHash []byte) orderdb.InsertOrderParams {

@@ -7,10 +7,8 @@ import (
 	"github.com/oapi-codegen/runtime/types"
 
 	"guixa/server/internal/api"
+	"guixa/server/internal/locale"
 )
-
-// originZone is Asia/Ho_Chi_Minh, which has no daylight saving time.
-var originZone = time.FixedZone("Asia/Ho_Chi_Minh", 7*60*60)
 
 // estimateDelivery counts the transit days from pickup, or from the first later status when staff skipped it.
 // The range is zero unless the parcel is on its way.
@@ -21,7 +19,7 @@ func estimateDelivery(order api.Order) api.DateRange {
 	if pickupIndex < 0 || !isBefore(order.Status, api.OrderStatusDelivered) {
 		return api.DateRange{}
 	}
-	pickupTime := order.Events[pickupIndex].At.In(originZone)
+	pickupTime := order.Events[pickupIndex].At.In(locale.OriginZone)
 	return api.DateRange{
 		From: addTransitDays(pickupTime, order.TransitMin, order.Mode),
 		To:   addTransitDays(pickupTime, order.TransitMax, order.Mode),

@@ -89,8 +89,8 @@ func (s *Service) CountByStatus(ctx context.Context) ([]api.OrderCount, error) {
 	for _, row := range rows {
 		countByStatus[row.Status] = row.OrderCount
 	}
-	counts := make([]api.OrderCount, len(statuses))
-	for index, status := range statuses {
+	counts := make([]api.OrderCount, len(Statuses))
+	for index, status := range Statuses {
 		counts[index] = api.OrderCount{Status: status, Count: countByStatus[status]}
 	}
 	return counts, nil

@@ -25,8 +25,8 @@ func TestValidateTransition_AllowsOnlyForwardMoves(t *testing.T) {
 		"delivered":  {"cancelled"},
 	}
 	actual := map[api.OrderStatus][]api.OrderStatus{}
-	for _, current := range statuses {
-		for _, next := range statuses {
+	for _, current := range Statuses {
+		for _, next := range Statuses {
 			if validateTransition(current, next) == nil {
 				actual[current] = append(actual[current], next)
 			}
@@ -37,7 +37,7 @@ func TestValidateTransition_AllowsOnlyForwardMoves(t *testing.T) {
 
 func TestCanSenderCancel_OnlyBeforeConfirmation(t *testing.T) {
 	t.Parallel()
-	for _, status := range statuses {
+	for _, status := range Statuses {
 		assert.Equal(t, status == "submitted" || status == "reviewing", canSenderCancel(status), status)
 	}
 }

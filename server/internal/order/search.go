@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"guixa/server/internal/api"
+	"guixa/server/internal/locale"
 	"guixa/server/internal/phone"
 	"guixa/server/internal/text"
 )
@@ -58,5 +59,5 @@ func findCodeTimeBound(term string) (bound time.Time, hasBound bool) {
 	}
 	date, _ := strconv.Atoi((groups[1] + "99999")[:6]) // The pattern admits only digits.
 	year, month, day := 2000+date/10000, min(date/100%100, 12), min(date%100, 31)
-	return time.Date(year, time.Month(month), day+1, 0, 0, 0, 0, originZone), true
+	return time.Date(year, time.Month(month), day+1, 0, 0, 0, 0, locale.OriginZone), true
 }

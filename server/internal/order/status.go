@@ -7,8 +7,8 @@ import (
 	"guixa/server/internal/problem"
 )
 
-// statuses is the transition table: staff may move an order to any later entry.
-var statuses = []api.OrderStatus{
+// Statuses is the transition table: staff may move an order to any later entry.
+var Statuses = []api.OrderStatus{
 	api.OrderStatusSubmitted,
 	api.OrderStatusReviewing,
 	api.OrderStatusConfirmed,
@@ -20,7 +20,7 @@ var statuses = []api.OrderStatus{
 }
 
 func listNextStatuses(current api.OrderStatus) []api.OrderStatus {
-	return statuses[slices.Index(statuses, current)+1:]
+	return Statuses[slices.Index(Statuses, current)+1:]
 }
 
 func isBefore(status, other api.OrderStatus) bool {

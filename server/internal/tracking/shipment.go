@@ -6,14 +6,8 @@ import (
 
 	"guixa/server/internal/api"
 	"guixa/server/internal/locale"
+	orders "guixa/server/internal/order"
 )
-
-var vietnamTime = time.FixedZone("ICT", 7*60*60)
-
-var statusSequence = []api.OrderStatus{
-	api.OrderStatusSubmitted, api.OrderStatusReviewing, api.OrderStatusConfirmed, api.OrderStatusPickedUp,
-	api.OrderStatusInTransit, api.OrderStatusCustoms, api.OrderStatusDelivered, api.OrderStatusCancelled,
-}
 
 // shipment is everything that the template can read, so a private field of an order cannot reach the page.
 type shipment struct {
@@ -85,7 +79,7 @@ func formatDateRange(from, to time.Time, layout string) string {
 func buildMilestones(order api.Order, language api.Language) []milestone {
 	var milestones []milestone
 	isUpcoming := false
-	for _, status := range statusSequence {
+	for _, status := range orders.Statuses {
 		entry := milestone{Status: status, Name: locale.GetStatusName(status, language)}
 		if reachedAt, isReached := findFirstEventTime(order, status); isReached {
 			entry.Time = reachedAt.Format(getLabels(language).timeLayout)
@@ -102,7 +96,7 @@ func buildMilestones(order api.Order, language api.Language) []milestone {
 func findFirstEventTime(order api.Order, status api.OrderStatus) (at time.Time, isFound bool) {
 	for _, event := range order.Events {
 		if event.Status == status {
-			return event.At.In(vietnamTime), true
+			return event.At.In(locale.OriginZone), true
 		}
 	}
 	return time.Time{}, false
