@@ -12,8 +12,12 @@ export function formatLocality({ city, region = '', postcode }: Location): strin
   return [names.filter(Boolean).join(', '), postcode].filter(Boolean).join(' ');
 }
 
+export function formatStreet({ line, line2 }: Location): string {
+  return [line, line2].filter(Boolean).join(', ');
+}
+
 /** Returns the address on one line, ending with the country when `language` is given. */
 export function formatAddress(address: Location, language?: Language): string {
   const country = language && getCountryName(address.country_code, language);
-  return [address.line, address.line2, formatLocality(address), country].filter(Boolean).join(', ');
+  return [formatStreet(address), formatLocality(address), country].filter(Boolean).join(', ');
 }

@@ -134,12 +134,7 @@ const notificationSteps: StepDefinitions = ({ given, when, then }) => {
   });
 
   then(/^the timeline shows the note "(.*)"$/, async (note: string) => {
-    // The banner repeats the note, and is the only button that does.
-    await waitFor(() =>
-      expect(screen.getAllByText(note).length).toBeGreaterThan(
-        screen.queryAllByRole('button', { name: note }).length,
-      ),
-    );
+    expect(await screen.findByText(note)).toBeOnTheScreen();
   });
 
   then(/^the inbox has (\d+) unread$/, async (count: string) => {

@@ -8,7 +8,7 @@ import { RowContent } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/device/services';
 import { getCountryName } from '@/domain/country';
-import { formatAddress, type Location } from '@/domain/formatAddress';
+import { formatLocality, formatStreet, type Location } from '@/domain/formatAddress';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { MapIllustration } from './MapIllustration';
@@ -31,6 +31,9 @@ export function AddressMap({ address }: { address: Location }) {
     );
   }
 
+  const street = formatStreet(address).trim();
+  const locality = formatLocality(address);
+  const country = getCountryName(countryCode, language);
   return (
     <View className="overflow-hidden rounded-card border border-border bg-surface">
       {MapView && lat !== undefined && lng !== undefined ? (
@@ -43,8 +46,8 @@ export function AddressMap({ address }: { address: Location }) {
       <View className="p-3.5">
         <RowContent
           leading={<Flag countryCode={countryCode} />}
-          title={formatAddress(address)}
-          subtitle={getCountryName(countryCode, language)}
+          title={street || locality}
+          subtitle={street ? `${locality}, ${country}` : country}
         />
       </View>
     </View>

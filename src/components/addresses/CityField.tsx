@@ -7,10 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { Place } from '@/api/generated';
+import { Flag } from '@/components/country/Flag';
 import { ListCard } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { playHaptic } from '@/components/ui/haptics';
-import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { applyPlace, NO_COORDINATES } from '@/domain/addressForm';
 import { ORIGIN_COUNTRY_CODE } from '@/domain/country';
@@ -18,6 +19,8 @@ import { splitMatch } from '@/domain/splitMatch';
 import { cleanText } from '@/domain/text';
 import type { AddressBinding } from '@/features/addresses/bindAddress';
 import { usePlaceSuggestions } from '@/features/addresses/usePlaceSuggestions';
+
+const ICON_SIZE = 20;
 
 interface CityFieldProps {
   address: AddressBinding;
@@ -71,7 +74,13 @@ export function CityField({ address, countryCode }: CityFieldProps) {
           {places.map((place) => (
             <SuggestionRow
               key={`${place.id} ${place.postcode}`}
-              icon={MapPin}
+              leading={
+                countryCode ? (
+                  <Icon icon={MapPin} color="textMuted" size={ICON_SIZE} />
+                ) : (
+                  <Flag countryCode={place.country_code} size={ICON_SIZE} />
+                )
+              }
               label={[place.city, place.postcode, place.region].filter(Boolean).join(', ')}
               onPress={() => selectPlace(place)}
             >
@@ -79,13 +88,13 @@ export function CityField({ address, countryCode }: CityFieldProps) {
                 <MatchText text={place.city} query={searchText} />{' '}
                 <MatchText text={place.postcode ?? ''} query={searchText} />
               </Text>
-              <Text variant="caption" color="textMuted" className="max-w-[40%] text-right">
-                {countryCode ? place.region : `${place.region}, ${place.country_code}`}
+              <Text variant="caption" color="textMuted" numberOfLines={1} className="max-w-[40%]">
+                {place.region}
               </Text>
             </SuggestionRow>
           ))}
           <SuggestionRow
-            icon={PenLine}
+            leading={<Icon icon={PenLine} color="textMuted" size={ICON_SIZE} />}
             label={t('form.keepTypedCity', { city: searchText })}
             onPress={finishSearch}
           >
@@ -100,13 +109,13 @@ export function CityField({ address, countryCode }: CityFieldProps) {
 }
 
 interface SuggestionRowProps {
-  icon: IconComponent;
+  leading: ReactNode;
   label: string;
   onPress: () => void;
   children: ReactNode;
 }
 
-function SuggestionRow({ icon, label, onPress, children }: SuggestionRowProps) {
+function SuggestionRow({ leading, label, onPress, children }: SuggestionRowProps) {
   return (
     <Pressable
       role="button"
@@ -114,7 +123,7 @@ function SuggestionRow({ icon, label, onPress, children }: SuggestionRowProps) {
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-2.5 py-2 active:opacity-60"
     >
-      <Icon icon={icon} color="textMuted" size={18} />
+      {leading}
       {children}
     </Pressable>
   );

@@ -11,10 +11,10 @@ import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { StatusChip } from '@/components/ui/StatusChip';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
-import { formatAddress } from '@/domain/formatAddress';
+import { getCountryName } from '@/domain/country';
+import { formatAddress, formatLocality, formatStreet } from '@/domain/formatAddress';
 import { useLanguage } from '@/i18n/useLanguage';
 
 interface SavedAddressCardProps {
@@ -80,18 +80,19 @@ export function SavedAddressCard(props: SavedAddressCardProps) {
     >
       <View className="flex-row gap-3">
         <Flag countryCode={address.country_code} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text weight="semibold" numberOfLines={2} className="shrink">
-              {name}
-            </Text>
-            {label ? <StatusChip label={label} tone="primary" /> : null}
-          </View>
-          <Text variant="caption" color="textMuted">
-            {addressText}
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {name}
           </Text>
+          {label ? (
+            <Text variant="caption" weight="semibold" color="primary" numberOfLines={1}>
+              {label}
+            </Text>
+          ) : null}
+          <Text variant="caption">{formatStreet(address)}</Text>
+          <Text variant="caption">{formatLocality(address)}</Text>
           <Text variant="caption" color="textMuted">
-            {phone}
+            {getCountryName(address.country_code, language)} · {phone}
           </Text>
         </View>
         <Icon icon={Pencil} color="textMuted" size={16} />
