@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { savedAddressesQuery } from '@/features/addresses/savedAddresses';
+import { chatListQuery } from '@/features/chat/chatQueries';
 import { getOrderListQuery } from '@/features/orders/orderQueries';
 
 /**
@@ -10,4 +11,5 @@ import { getOrderListQuery } from '@/features/orders/orderQueries';
 export function useOfflineWarmUp(): void {
   useInfiniteQuery({ ...getOrderListQuery(), notifyOnChangeProps: [] });
   useInfiniteQuery({ ...savedAddressesQuery, notifyOnChangeProps: [] });
+  useInfiniteQuery({ ...chatListQuery, notifyOnChangeProps: [] });
 }
