@@ -10,7 +10,7 @@ export type AddressValues = z.input<typeof addressFieldsSchema>;
 const optionalText = z.string().overwrite(cleanText);
 const requiredText = optionalText.min(1);
 
-export const addressFieldsSchema = z.object({
+const addressFieldsSchema = z.object({
   contact_name: requiredText,
   phone: requiredText,
   line: requiredText,

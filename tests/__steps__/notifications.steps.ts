@@ -143,7 +143,7 @@ const notificationSteps: StepDefinitions = ({ given, when, then }) => {
   });
 
   then('no entry is unread', async () => {
-    await waitFor(() => expect(screen.queryByText(/chưa đọc$/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/chưa đọc$/)).not.toBeOnTheScreen());
     expect(screen.queryByRole('button', { name: /^Chưa đọc/ })).toBeNull();
   });
 

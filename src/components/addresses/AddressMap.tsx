@@ -1,4 +1,5 @@
 import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,8 +14,14 @@ import { useLanguage } from '@/i18n/useLanguage';
 
 import { MapIllustration } from './MapIllustration';
 
+interface AddressMapProps {
+  address: Location;
+  /** Replaces the padded caption, and must state the address too. */
+  children?: ReactNode;
+}
+
 /** The address as text under its map, so that it stays readable when the tiles fail to load. */
-export function AddressMap({ address }: { address: Location }) {
+export function AddressMap({ address, children }: AddressMapProps) {
   const { t } = useTranslation('addresses');
   const language = useLanguage();
   const { MapView } = useServices().maps;
@@ -43,13 +50,15 @@ export function AddressMap({ address }: { address: Location }) {
       ) : (
         <MapIllustration />
       )}
-      <View className="p-3.5">
-        <RowContent
-          leading={<Flag countryCode={countryCode} />}
-          title={street || locality}
-          subtitle={street ? `${locality}, ${country}` : country}
-        />
-      </View>
+      {children ?? (
+        <View className="p-3.5">
+          <RowContent
+            leading={<Flag countryCode={countryCode} />}
+            title={street || locality}
+            subtitle={street ? `${locality}, ${country}` : country}
+          />
+        </View>
+      )}
     </View>
   );
 }

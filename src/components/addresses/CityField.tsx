@@ -25,9 +25,10 @@ const ICON_SIZE = 20;
 interface CityFieldProps {
   address: AddressBinding;
   countryCode: string;
+  isSender: boolean;
 }
 
-export function CityField({ address, countryCode }: CityFieldProps) {
+export function CityField({ address, countryCode, isSender }: CityFieldProps) {
   const { t } = useTranslation('addresses');
   const [typedText, setTypedText] = useState('');
   const city: string = useWatch({ control: address.control, name: address.getPath('city') });
@@ -39,7 +40,8 @@ export function CityField({ address, countryCode }: CityFieldProps) {
 
   function handleChangeText(text: string) {
     setTypedText(text);
-    address.setValues(NO_COORDINATES);
+    // A sender's region and postcode are not shown, so the user could not correct stale ones.
+    address.setValues(isSender ? { ...NO_COORDINATES, region: '', postcode: '' } : NO_COORDINATES);
   }
 
   function finishSearch() {
@@ -58,7 +60,7 @@ export function CityField({ address, countryCode }: CityFieldProps) {
       <FormTextField
         control={address.control}
         name={address.getPath('city')}
-        label={t(countryCode === ORIGIN_COUNTRY_CODE ? 'form.originCity' : 'form.city')}
+        label={t(isSender ? 'form.originCity' : 'form.city')}
         placeholder={t('form.cityPlaceholder')}
         icon={Search}
         autoCapitalize="words"

@@ -25,7 +25,7 @@ export function LocationFields({ address, isSender = false }: LocationFieldsProp
   return (
     <View className="gap-3">
       {!isSender && <DestinationField address={address} />}
-      <CityField address={address} countryCode={countryCode} />
+      <CityField address={address} countryCode={countryCode} isSender={isSender} />
       <FormTextField
         control={control}
         name={getPath('line')}
