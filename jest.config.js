@@ -18,7 +18,7 @@ function createProject(platform, overrides) {
     },
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|lucide-react-native|@shopify/flash-list|@gorhom|marked|github-slugger|@jsamr|@cucumber|uuid|uqr))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|standard-navigation|nativewind|lucide-react-native|@shopify/flash-list|@gorhom|marked|@cucumber|uuid|uqr))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

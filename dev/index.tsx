@@ -19,6 +19,9 @@ const fakeServices = createFakeServices({
 });
 globalThis.fakeServices = fakeServices;
 
+// A phone grows a multiline field with its text, which a browser does only on request.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 async function openInNewTab({ html }: HtmlDocument): Promise<void> {
   window.open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));
 }

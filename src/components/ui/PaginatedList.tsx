@@ -101,7 +101,7 @@ function RowGap() {
   return <View className="h-3" />;
 }
 
-function NextPageStatus({ query, onRetry }: { query: ListQuery; onRetry: () => void }) {
+export function NextPageStatus({ query, onRetry }: { query: ListQuery; onRetry: () => void }) {
   const { t } = useTranslation();
   if (!query.isFetchingNextPage && !query.isFetchNextPageError) return null;
   return (
