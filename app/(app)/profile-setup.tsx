@@ -1,5 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { IntroHero } from '@/components/auth/IntroHero';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { EmailVerification } from '@/components/profile/EmailVerification';
+import { ProfileFields } from '@/components/profile/ProfileFields';
+import { SignOutButton } from '@/components/profile/SignOutButton';
+import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
+import { useProfileForm } from '@/features/profile/useProfileForm';
+import { useCurrentUser } from '@/features/session/session';
 
 export default function ProfileSetupScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation('profile');
+  const user = useCurrentUser();
+  const apiForm = useProfileForm(user, () => playHaptic('success'));
+
+  return (
+    <Screen
+      title={t('setup.title')}
+      subtitle={user.email}
+      footer={<SubmitButton label={t('setup.submit')} apiForm={apiForm} />}
+    >
+      <IntroHero
+        mood="celebrating"
+        title={t('setup.introTitle')}
+        message={t('setup.introMessage')}
+      />
+      <EmailVerification user={user} />
+      <ProfileFields form={apiForm.form} />
+      <SignOutButton />
+    </Screen>
+  );
 }

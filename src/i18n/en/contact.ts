@@ -1,4 +1,24 @@
 import type { Translation } from '../Translation';
 import type { contact as source } from '../vi/contact';
 
-export const contact: Translation<typeof source> = {};
+export const contact: Translation<typeof source> = {
+  title: 'Contact consultant',
+  introTitle: 'Need a hand?',
+  introMessage: 'Ask a consultant about unusual goods, prices or an order on its way.',
+  orderIntroTitle: 'Order {{orderCode}}',
+  orderIntroMessage: 'Mention this code when you call. An e-mail has it in the subject.',
+  subject: 'Gửi Xa: a question',
+  orderSubject: 'Gửi Xa: about order {{orderCode}}',
+  phone: {
+    label: 'Phone',
+    action: 'Call',
+    copy: 'Copy the phone number',
+    unavailable: 'This device cannot make calls. Copy the number above to call another way.',
+  },
+  email: {
+    label: 'E-mail',
+    action: 'Write an e-mail',
+    copy: 'Copy the e-mail address',
+    unavailable: 'This device has no mail app. Copy the address above to write another way.',
+  },
+};

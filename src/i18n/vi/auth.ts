@@ -1,1 +1,61 @@
-export const auth = {} as const;
+export const auth = {
+  appName: 'Gửi Xa',
+  tagline: 'Kiểm tra hàng, xem cước và gửi đi nước ngoài ngay trên điện thoại.',
+  languageNames: {
+    vi: 'Tiếng Việt',
+    en: 'English',
+  },
+  email: 'E-mail',
+  emailPlaceholder: 'ten@example.com',
+  password: 'Mật khẩu',
+  passwordHint: 'Ít nhất 8 ký tự.',
+  signIn: {
+    title: 'Đăng nhập',
+    forgotPassword: 'Quên mật khẩu?',
+    useCode: 'Nhận mã qua e-mail',
+    noAccount: 'Chưa có tài khoản?',
+  },
+  signUp: {
+    title: 'Đăng ký',
+    introTitle: 'Gửi hàng đi xa, dễ như gửi gần',
+    introMessage: 'Biết món nào gửi được, so ba mức cước và theo dõi từng chặng.',
+    submit: 'Tạo tài khoản',
+    hasAccount: 'Đã có tài khoản?',
+  },
+  requestCode: {
+    signIn: {
+      title: 'Đăng nhập bằng mã',
+      introTitle: 'Không cần mật khẩu',
+      introMessage: 'Gửi Xa gửi mã 6 số vào e-mail của bạn. Chưa có tài khoản cũng dùng được.',
+    },
+    resetPassword: {
+      title: 'Quên mật khẩu',
+      introTitle: 'Lấy lại tài khoản',
+      introMessage: 'Nhập mã 6 số gửi vào e-mail của bạn, rồi đặt mật khẩu mới.',
+    },
+    submit: 'Gửi mã',
+  },
+  code: {
+    title: 'Nhập mã xác nhận',
+    instruction: 'Hãy nhập mã 6 số đã gửi tới',
+    label: 'Mã xác nhận',
+    hint: 'Chưa thấy mã? Hãy xem cả mục thư rác.',
+    submit: 'Xác nhận',
+    resend: 'Gửi lại mã',
+    resendIn: 'Gửi lại mã sau {{seconds}} giây',
+    resent: 'Đã gửi mã mới',
+  },
+  newPassword: {
+    title: 'Đặt mật khẩu mới',
+    introTitle: 'Giữ tài khoản an toàn',
+    resetMessage: 'Mã đúng rồi. Hãy đặt mật khẩu mới cho lần đăng nhập sau.',
+    revokedMessage:
+      'Mật khẩu cũ được đặt khi e-mail chưa xác nhận nên không còn dùng được. Hãy đặt mật khẩu mới.',
+    current: 'Mật khẩu hiện tại',
+    currentHint: 'Nếu quên, hãy đăng xuất rồi chọn “Quên mật khẩu?”.',
+    label: 'Mật khẩu mới',
+    submit: 'Lưu mật khẩu',
+    skip: 'Để sau',
+    saved: 'Đã lưu mật khẩu mới',
+  },
+} as const;

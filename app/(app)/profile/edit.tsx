@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { ProfileFields } from '@/components/profile/ProfileFields';
+import { Banner } from '@/components/ui/Banner';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { playHaptic } from '@/components/ui/haptics';
+import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
+import { useProfileForm } from '@/features/profile/useProfileForm';
+import { useCurrentUser } from '@/features/session/session';
+
+export default function EditProfileScreen() {
+  const { t } = useTranslation(['profile', 'common']);
+  const apiForm = useProfileForm(useCurrentUser(), () => {
+    playHaptic('success');
+    showToast({ message: t('edit.saved') });
+    router.dismissTo('/profile');
+  });
+  const { isDirty, isSubmitting, isSubmitSuccessful } = apiForm.form.formState;
+
+  return (
+    <Screen
+      title={t('edit.title')}
+      onBack={router.back}
+      footer={<SubmitButton label={t('common:actions.save')} apiForm={apiForm} />}
+    >
+      <ProfileFields form={apiForm.form} />
+      <Banner message={t('edit.note')} />
+      <DiscardGuard isActive={isDirty && !isSubmitting && !isSubmitSuccessful} />
+    </Screen>
+  );
+}

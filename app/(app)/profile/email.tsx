@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CodeInput } from '@/api/generated';
+import { CodeForm } from '@/components/auth/CodeForm';
+import { EmailField } from '@/components/auth/CredentialFields';
+import { IntroHero } from '@/components/auth/IntroHero';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { Card } from '@/components/ui/Card';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { playHaptic } from '@/components/ui/haptics';
+import { Screen } from '@/components/ui/Screen';
+import { Sheet } from '@/components/ui/Sheet';
+import { showToast } from '@/components/ui/Toast';
+import { emailFormSchema } from '@/domain/accountForms';
+import { sendEmailChangeCode } from '@/features/auth/codeRequests';
+import { useApiForm } from '@/features/forms/useApiForm';
+import { saveEmail } from '@/features/profile/profileUpdates';
+import { useCurrentUser } from '@/features/session/session';
+
+export default function ChangeEmailScreen() {
+  const { t } = useTranslation(['profile', 'auth']);
+  const user = useCurrentUser();
+  const [newEmail, setNewEmail] = useState('');
+  const [step, setStep] = useState<'address' | 'code' | 'saved'>('address');
+  const codeRequest = useMutation({ mutationFn: sendEmailChangeCode });
+  const apiForm = useApiForm({
+    schema: emailFormSchema,
+    defaultValues: { email: '' },
+    async onSubmit({ email }) {
+      setNewEmail(await codeRequest.mutateAsync(email));
+      setStep('code');
+    },
+  });
+  const { form, submit } = apiForm;
+
+  async function submitCode(input: CodeInput) {
+    await saveEmail(input);
+    playHaptic('success');
+    showToast({ message: t('email.saved') });
+    setStep('saved');
+  }
+
+  // In an effect, so that the discard guard is inactive before the screen closes.
+  useEffect(() => {
+    if (step === 'saved') router.dismissTo('/profile');
+  }, [step]);
+
+  return (
+    <Screen
+      title={t('email.title')}
+      subtitle={user.email}
+      onBack={router.back}
+      footer={<SubmitButton label={t('auth:requestCode.submit')} apiForm={apiForm} />}
+    >
+      <IntroHero title={t('email.introTitle')} message={t('email.introMessage')} />
+      <Card>
+        <EmailField
+          control={form.control}
+          name="email"
+          label={t('email.label')}
+          returnKeyType="send"
+          onSubmitEditing={submit}
+        />
+      </Card>
+      <Sheet
+        isOpen={step === 'code'}
+        onClose={() => setStep('address')}
+        title={t('auth:code.title')}
+      >
+        <CodeForm email={newEmail} codeRequest={codeRequest} onSubmit={submitCode} />
+      </Sheet>
+      <DiscardGuard isActive={form.formState.isDirty && step !== 'saved'} />
+    </Screen>
+  );
+}
