@@ -92,7 +92,7 @@ func parseWord(token string) word {
 
 // normalizeFinalY gives one key to the two accepted spellings of words such as "mì" and "mỳ".
 func normalizeFinalY(key string) string {
-	if len(key) == 2 && key[1] == 'y' && strings.Contains("hklmst", key[:1]) {
+	if len(key) == 2 && key[1] == 'y' && strings.ContainsAny(key[:1], "hklmst") {
 		return key[:1] + "i"
 	}
 	return key

@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"net/http"
 	"net/netip"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/prometheus/client_golang/prometheus"
@@ -26,10 +27,11 @@ import (
 	"guixa/server/internal/scan"
 )
 
+// readinessTimeout reports a database that hangs as quickly as one that refuses.
+const readinessTimeout = 3 * time.Second
+
 // Server implements every operation of openapi.yaml, in one file for each resource.
 type Server struct {
-	api.StrictServerInterface
-
 	Accounts      *account.Service
 	Addresses     *address.Service
 	Chats         *chat.Service
@@ -75,6 +77,8 @@ func (s *Server) GetHealth(context.Context, api.GetHealthRequestObject) (api.Get
 
 // GetReadiness implements GET /readyz. It ignores Redis, without which orders are still served.
 func (s *Server) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
+	ctx, cancel := context.WithTimeout(ctx, readinessTimeout)
+	defer cancel()
 	if err := s.Pool.Ping(ctx); err != nil {
 		return nil, problem.Wrap(err, api.ErrorCodeServiceUnavailable, "PostgreSQL is unreachable")
 	}

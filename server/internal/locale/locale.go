@@ -2,10 +2,11 @@
 package locale
 
 import (
+	"time"
+
 	"golang.org/x/text/language"
 	"golang.org/x/text/language/display"
 	"golang.org/x/text/message"
-	"time"
 
 	"guixa/server/internal/api"
 )
