@@ -41,7 +41,7 @@ export default function HomeScreen() {
     >
       <ScanHero onScan={() => router.navigate('/scan')} />
       <ActionTiles
-        onAsk={() => openNewChat({})}
+        onAsk={openNewChat}
         onQuote={() => router.navigate('/quote')}
         onBook={openBooking}
       />

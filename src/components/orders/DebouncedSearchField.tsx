@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { SearchField } from '@/components/ui/SearchField';
 import { cleanText } from '@/domain/text';
+import { useDebouncedValue } from '@/features/query/useDebouncedValue';
 
 const DEBOUNCE_DELAY_MS = 300;
 /** The API's limit on the `q` parameter. */
@@ -16,12 +17,12 @@ interface DebouncedSearchFieldProps {
 /** Holds the typed text itself, so that a keystroke does not re-render the list. */
 export function DebouncedSearchField({ placeholder, onSearch }: DebouncedSearchFieldProps) {
   const [text, setText] = useState('');
+  const searchText = useDebouncedValue(cleanText(text), DEBOUNCE_DELAY_MS);
   const reportSearch = useEffectEvent(onSearch);
 
   useEffect(() => {
-    const timer = setTimeout(() => reportSearch(cleanText(text)), DEBOUNCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+    reportSearch(searchText);
+  }, [searchText]);
 
   return (
     <SearchField

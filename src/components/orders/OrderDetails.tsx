@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { isAwaitingPickup } from '@/domain/orderTimeline';
+import { countVerdict } from '@/domain/verdicts';
 
 import { AddressCard } from './AddressCard';
 import { CarrierCard } from './CarrierCard';
@@ -26,13 +27,12 @@ interface OrderDetailsProps {
 export function OrderDetails({ order, onOpenScan }: OrderDetailsProps) {
   const { t } = useTranslation('orders');
   const { scan_id: scanId } = order;
-  const prohibitedItems = order.flagged_items.filter((item) => item.verdict === 'prohibited');
   return (
     <>
       <OrderHero order={order} />
       {isAwaitingPickup(order.status) && (
         <ProhibitedBanner
-          count={prohibitedItems.length}
+          count={countVerdict(order.flagged_items, 'prohibited')}
           countryCode={order.receiver.country_code}
         />
       )}
