@@ -14,7 +14,7 @@ export function filterOrders(orders: Order[], { status, searchText = '' }: Order
   const searchKey = foldAccents(searchText);
   // Phones are stored in E.164, which has no trunk zero.
   const phoneDigits = PHONE_PATTERN.test(searchKey)
-    ? searchKey.replace(/\D/g, '').replace(/^0+/, '')
+    ? searchKey.replace(/\D/g, '').replace(/^0/, '')
     : '';
   const matchesSearch = ({ code, receiver }: Order) =>
     [code, receiver.contact_name].some((text) => foldAccents(text).includes(searchKey)) ||

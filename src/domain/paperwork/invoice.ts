@@ -25,14 +25,14 @@ const STYLES = `
   .reference { text-align: right; }
   .reference dd { font-size: 11pt; }
   .qr { width: 60pt; }
-  .grid { display: grid; border: solid #000; border-width: 0.75pt 0 0 0.75pt; break-inside: avoid; }
+  .grid { display: grid; border: solid #000; border-width: 0.75pt 0 0 0.75pt; }
   .grid > * { padding: 6pt 9pt; border: solid #000; border-width: 0 0.75pt 0.75pt 0; }
   .parties { grid-template-columns: 1fr 1fr; }
   .parties > * { padding: 9pt; }
   .name { margin-top: 3pt; font-size: 11.5pt; font-weight: 700; }
   .country { font-weight: 700; text-transform: uppercase; }
   .facts { grid-template-columns: repeat(4, 1fr); border-top: 0; }
-  .contents { grid-column: 1 / -1; white-space: pre-line; }
+  .contents { border-top: 0; }
   .checkbox { display: inline-block; width: 8pt; height: 8pt; margin-right: 3pt; border: 0.75pt solid #000; }
   table { width: 100%; margin-top: 16pt; border-collapse: collapse; table-layout: fixed; }
   tr { break-inside: avoid; }
@@ -82,10 +82,11 @@ function renderFacts(order: Order): Html {
   ];
   const contents =
     !order.declaration &&
-    html`<dl class="contents">
+    html`<dl class="grid contents">
       ${renderFact('Contents, as described by the shipper', order.goods_description)}
     </dl>`;
-  return html`<dl class="facts grid">${facts}${contents}</dl>`;
+  return html`<dl class="facts grid">${facts}</dl>
+    ${contents}`;
 }
 
 /** Without a `line`, the row is blank for the shipper to fill in by hand. */

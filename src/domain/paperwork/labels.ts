@@ -19,7 +19,7 @@ const WIDE_CHARACTERS = /[\u2E80-\uD7AF\uFF00-\uFF60]/g;
 // iOS and Android print CSS points at different scales, so the height follows the page's width.
 const STYLES = `
   @page { margin: 0; }
-  body { font-size: 8pt; line-height: 1.3; }
+  body { font-size: 8pt; line-height: 1.38; }
   .page { max-width: 4.3in; padding: 8pt; break-inside: avoid; }
   .page + .page { break-before: page; }
   .label { display: flex; flex-direction: column; aspect-ratio: 100 / 151; overflow: hidden; border: 1.5pt solid #000; }
@@ -36,7 +36,11 @@ const STYLES = `
   .country { text-transform: uppercase; }
   .receiver .name { font-size: 1.25em; }
   .name, .street, .locality, dd { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
-  .receiver .street { -webkit-line-clamp: 7; }
+  .receiver address { display: flex; flex-direction: column; height: 100%; }
+  .receiver p { flex: none; }
+  .receiver .street { flex: 0 1 auto; -webkit-line-clamp: 7; }
+  .sender .country, .sender .phone { display: inline; }
+  .sender .name, .sender .locality, .contents dd, .waybill { -webkit-line-clamp: 1; }
   .routing { align-items: center; font-size: 22pt; font-weight: 800; white-space: nowrap; }
   .routing p { padding: 2pt 8pt; }
   .destination { color: #fff; background: #000; }
@@ -46,10 +50,10 @@ const STYLES = `
   dd { font-weight: 700; }
   .contents dd { font-weight: 400; }
   footer { align-items: center; gap: 12pt; padding: 10pt; }
-  .qr { flex: none; width: 82pt; }
+  .qr { flex: none; width: 78pt; }
   .index { font-size: 26pt; line-height: 1.1; }
   .code { font-size: 14pt; }
-  .waybill { margin-top: 2pt; -webkit-line-clamp: 1; }
+  .waybill { margin-top: 2pt; }
 `;
 
 /** Shrinks a long address so that it prints whole; the area of text grows with the scale squared. */
@@ -67,7 +71,7 @@ function renderShipment(order: Order): Html {
       <p class="brand">Gửi Xa</p>
       <p class="mode">${MODE_NAMES[order.mode]}</p>
     </header>
-    <section class="party">
+    <section class="party sender">
       <h2>From</h2>
       ${renderAddress(order.sender)}
     </section>
