@@ -41,7 +41,7 @@ async function createDetailedOrder(session: Session, updates: OrderUpdate[]) {
       lines: [
         { description: 'Silk dress', quantity: 120, unit_value_vnd: 1_250_000, hs_code: '6204.49' },
         {
-          description: 'Roasted coffee beans in sealed retail bags',
+          description: 'Roasted coffee',
           quantity: 40,
           unit_value_vnd: 180_000,
         },
@@ -134,7 +134,7 @@ describeScreens('home', {
     const order = await createOrder(session);
     const page = await openApp({ session, url: `/orders/${order.id}` });
     await pressButton(page, t('orders:rebook'));
-    await pressButton(page, t('actions.continue'));
+    await page.getByRole('radio', { name: t('mode.sea') }).click();
     await page.waitForFunction(() =>
       Object.values(localStorage).join().includes('"hasProgress":true'),
     );

@@ -6,6 +6,7 @@ import type { Order, OrderStatus } from '@/api/generated';
 import { DebouncedSearchField } from '@/components/orders/DebouncedSearchField';
 import { NoOrders } from '@/components/orders/NoOrders';
 import { OrderCard } from '@/components/orders/OrderCard';
+import { OrderListSkeleton } from '@/components/orders/OrderListSkeleton';
 import { StatusFilterChips } from '@/components/orders/StatusFilterChips';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -47,6 +48,7 @@ export default function OrdersScreen() {
         items={orders}
         keyExtractor={getOrderId}
         renderItem={renderOrder}
+        skeleton={<OrderListSkeleton />}
         empty={
           isFiltered ? (
             <EmptyState

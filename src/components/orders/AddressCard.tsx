@@ -4,29 +4,28 @@ import { View } from 'react-native';
 import type { Address } from '@/api/generated';
 import { AddressMap } from '@/components/addresses/AddressMap';
 import { Flag } from '@/components/country/Flag';
-import { ListCard } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
 import { formatAddress } from '@/domain/formatAddress';
+import { formatPhone } from '@/domain/formatPhone';
 import { useLanguage } from '@/i18n/useLanguage';
 
-/** Both parties, and the receiver's map. */
+/** Both parties under the receiver's map. */
 export function AddressCard({ sender, receiver }: { sender: Address; receiver: Address }) {
   const { t } = useTranslation('orders');
   return (
-    <>
-      <ListCard>
-        <PartyRow label={t('address.sender')} address={sender} />
-        <PartyRow label={t('address.receiver')} address={receiver} />
-      </ListCard>
-      <AddressMap address={receiver} />
-    </>
+    <AddressMap address={receiver}>
+      <PartyRow label={t('address.receiver')} address={receiver} />
+      <Divider />
+      <PartyRow label={t('address.sender')} address={sender} />
+    </AddressMap>
   );
 }
 
 function PartyRow({ label, address }: { label: string; address: Address }) {
   const language = useLanguage();
   return (
-    <View accessible className="flex-row gap-3 py-3.5">
+    <View accessible className="flex-row gap-3 p-3.5">
       <Flag countryCode={address.country_code} />
       <View className="flex-1">
         <Text variant="caption" color="textMuted">
@@ -34,7 +33,7 @@ function PartyRow({ label, address }: { label: string; address: Address }) {
         </Text>
         <Text weight="semibold">{address.contact_name}</Text>
         <Text variant="caption" selectable>
-          {address.phone}
+          {formatPhone(address.phone)}
         </Text>
         <Text variant="caption" color="textMuted" selectable>
           {formatAddress(address, language)}

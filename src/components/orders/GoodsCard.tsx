@@ -53,21 +53,22 @@ export function GoodsCard({ description, declaration }: GoodsCardProps) {
 function DeclarationRow({ line }: { line: DeclarationLine }) {
   const { t } = useTranslation('orders');
   const language = useLanguage();
-  const details = [
-    `${formatNumber(line.quantity, language)} × ${formatVnd(line.unit_value_vnd, language)}`,
-    line.hs_code && t('goods.hsCode', { code: line.hs_code }),
-  ];
   return (
     <View accessible>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text weight="medium" className="max-w-full">
-          {line.description}
+      <Text weight="medium">{line.description}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="caption" color="textMuted">
+          {formatNumber(line.quantity, language)} × {formatVnd(line.unit_value_vnd, language)}
         </Text>
-        <Text>{formatVnd(calculateLineValue(line), language)}</Text>
+        <Text variant="caption" weight="medium">
+          {formatVnd(calculateLineValue(line), language)}
+        </Text>
       </View>
-      <Text variant="caption" color="textMuted">
-        {details.filter(Boolean).join(' · ')}
-      </Text>
+      {line.hs_code ? (
+        <Text variant="caption" color="textMuted">
+          {t('goods.hsCode', { code: line.hs_code })}
+        </Text>
+      ) : null}
     </View>
   );
 }

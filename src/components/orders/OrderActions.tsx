@@ -1,6 +1,4 @@
-import Headset from 'lucide-react-native/icons/headset';
 import Repeat2 from 'lucide-react-native/icons/repeat-2';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -59,8 +57,8 @@ export function OrderActions({ order, onRebook, onContact }: OrderActionsProps) 
         isDestructive: false,
       }
     : {
-        title: t('cancel.title', { code: order.code }),
-        message: t('cancel.message'),
+        title: t('cancel.title'),
+        message: t('cancel.message', { code: order.code }),
         confirmLabel: t('cancel.confirm'),
         cancelLabel: t('cancel.keep'),
         onConfirm: confirmCancellation,
@@ -74,13 +72,12 @@ export function OrderActions({ order, onRebook, onContact }: OrderActionsProps) 
         {order.can_cancel ? (
           <Button
             variant="secondary"
-            icon={X}
             label={t('cancel.action')}
             isDisabled={isOffline}
             onPress={openSheet}
           />
         ) : (
-          <Button variant="secondary" icon={Headset} label={t('contact')} onPress={onContact} />
+          <Button variant="secondary" label={t('contact')} onPress={onContact} />
         )}
         <Button icon={Repeat2} label={t('rebook')} onPress={onRebook} />
       </ButtonRow>

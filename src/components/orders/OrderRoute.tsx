@@ -50,7 +50,11 @@ function DashedLine({ color }: { color: string }) {
 }
 
 /** The two cities and a marker that moves to the order's status. With Reduce Motion it jumps. */
-export function OrderRoute({ order }: { order: Order }) {
+export function OrderRoute({
+  order,
+}: {
+  order: Pick<Order, 'sender' | 'receiver' | 'mode' | 'status'>;
+}) {
   const { t } = useTranslation('orders');
   const palette = usePalette();
   const { sender, receiver, status } = order;

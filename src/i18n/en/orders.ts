@@ -57,7 +57,7 @@ export const orders: Translation<typeof source> = {
   },
   price: {
     confirmed: 'Confirmed price',
-    pending: 'A consultant confirms the price after checking the order and weighing the goods.',
+    pending: 'A consultant confirms the price after weighing.',
     unchanged: 'The same as the estimate.',
     difference: 'Difference',
     higher: '{{amount}} more',
@@ -86,9 +86,9 @@ export const orders: Translation<typeof source> = {
   carrier: { title: 'Carrier', number: 'Tracking number', copy: 'Copy the tracking number' },
   cancel: {
     action: 'Cancel order',
-    title: 'Cancel order {{code}}?',
-    message: 'The consultant will stop working on it. You can rebook it at any time.',
-    confirm: 'Cancel this order',
+    title: 'Cancel this order?',
+    message: 'The consultant will stop working on {{code}}. You can rebook it at any time.',
+    confirm: 'Yes, cancel it',
     keep: 'Keep order',
     done: 'Order {{code}} cancelled',
     refusedTitle: 'This order has just moved on',
@@ -96,8 +96,7 @@ export const orders: Translation<typeof source> = {
   share: {
     title: 'Share and paperwork',
     linkTitle: 'Tracking link',
-    linkHint:
-      'The receiver follows the parcel without signing in. It shows no street, phone or price.',
+    linkHint: 'Opens without signing in. Shows no street, phone or price.',
     create: 'Create link',
     send: 'Send link',
     text: 'Track Gửi Xa order {{code}}: {{url}}',

@@ -54,7 +54,7 @@ export const orders = {
   },
   price: {
     confirmed: 'Giá đã chốt',
-    pending: 'Tư vấn viên sẽ chốt giá sau khi xem đơn và cân hàng.',
+    pending: 'Tư vấn viên sẽ chốt giá sau khi cân hàng.',
     unchanged: 'Đúng bằng giá ước tính.',
     difference: 'Chênh lệch',
     higher: 'Tăng {{amount}}',
@@ -83,8 +83,8 @@ export const orders = {
   carrier: { title: 'Hãng vận chuyển', number: 'Mã vận đơn', copy: 'Sao chép mã vận đơn' },
   cancel: {
     action: 'Huỷ đơn',
-    title: 'Huỷ đơn {{code}}?',
-    message: 'Tư vấn viên sẽ ngừng xử lý đơn này. Khi cần gửi, bạn vẫn có thể đặt lại.',
+    title: 'Bạn muốn huỷ đơn?',
+    message: 'Tư vấn viên sẽ ngừng xử lý đơn {{code}}. Khi cần gửi, bạn vẫn có thể đặt lại.',
     confirm: 'Huỷ đơn này',
     keep: 'Giữ đơn',
     done: 'Đã huỷ đơn {{code}}',
@@ -93,8 +93,7 @@ export const orders = {
   share: {
     title: 'Chia sẻ và giấy tờ',
     linkTitle: 'Liên kết theo dõi',
-    linkHint:
-      'Người nhận xem hành trình mà không cần đăng nhập. Không hiện số nhà, số điện thoại hay giá.',
+    linkHint: 'Xem được mà không cần đăng nhập. Không hiện số nhà, điện thoại hay giá.',
     create: 'Tạo liên kết',
     send: 'Gửi liên kết',
     text: 'Theo dõi đơn {{code}} của Gửi Xa: {{url}}',
