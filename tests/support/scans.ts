@@ -21,6 +21,7 @@ export async function scanSamplePhoto(
   body.append('image', image, 'photo.jpg');
 
   const options = callAs(session);
-  await options.client.post({ url: '/scans', body });
+  // The model names the items in the language of the request.
+  await options.client.post({ url: '/scans', body, headers: { 'Accept-Language': 'vi' } });
   return (await getScan({ ...options, path: { id } })).data;
 }

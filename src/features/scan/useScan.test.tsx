@@ -110,7 +110,7 @@ test('a cut stream is completed by polling, without a second POST', async () => 
   const { result } = await renderRunningScan();
   respondToPoll = (response) =>
     sendJson(response, 200, createScan({ status: 'done', items: [sweater] }));
-  stream?.destroy();
+  stream?.end();
   await waitFor(() => expect(result.current.scan?.status).toBe('done'));
   expect(server.requests.filter(({ method }) => method === 'POST')).toHaveLength(1);
 });
@@ -118,7 +118,7 @@ test('a cut stream is completed by polling, without a second POST', async () => 
 test('a cut stream is a failed scan while polling fails too', async () => {
   const { result } = await renderRunningScan();
   respondToPoll = (response) => sendJson(response, 503, {});
-  stream?.destroy();
+  stream?.end();
   await waitFor(() =>
     expect(result.current.scan).toMatchObject({ status: 'failed', errorCode: 'offline' }),
   );

@@ -46,6 +46,7 @@ export const scan: Translation<typeof source> = {
       porkFloss: 'pork floss',
       sweater: 'sweater',
     },
+    nextItemHint: 'Add a comma to start the next item.',
     addExample: 'Add {{name}}',
     empty: {
       title: 'Answers as you type',

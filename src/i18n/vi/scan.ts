@@ -34,6 +34,7 @@ export const scan = {
       porkFloss: 'chà bông',
       sweater: 'áo len',
     },
+    nextItemHint: 'Thêm dấu phẩy để gõ món tiếp theo.',
     addExample: 'Thêm {{name}}',
     empty: {
       title: 'Gõ đến đâu, biết đến đó',
