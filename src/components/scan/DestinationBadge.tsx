@@ -8,9 +8,15 @@ import { useLanguage } from '@/i18n/useLanguage';
 export function DestinationBadge({ countryCode }: { countryCode: string }) {
   const language = useLanguage();
   return (
-    <View className="min-h-10 shrink flex-row items-center gap-2 rounded-full border border-border bg-surface pl-2.5 pr-3">
+    <View className="min-h-10 shrink flex-row items-center gap-1.5 rounded-full border border-border bg-surface pl-2 pr-2.5">
       <Flag countryCode={countryCode} size={20} />
-      <Text weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+      <Text
+        variant="caption"
+        weight="semibold"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        className="shrink"
+      >
         {getCountryName(countryCode, language)}
       </Text>
     </View>

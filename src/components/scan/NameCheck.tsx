@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { CheckedItem } from '@/api/generated';
 import { CheckedItemCard } from '@/components/customs/CheckedItemCard';
@@ -42,7 +43,14 @@ export function NameCheck({ destinationCode, validateDestination }: NameCheckPro
   }
 
   function renderResult() {
-    if (items?.length) return <CheckedItems items={items} destinationCode={destinationCode} />;
+    if (items?.length) {
+      // Dimmed while the verdicts describe an earlier text.
+      return (
+        <View aria-busy={isFetching} className="gap-3" style={{ opacity: isFetching ? 0.5 : 1 }}>
+          <CheckedItems items={items} destinationCode={destinationCode} />
+        </View>
+      );
+    }
     if (isFetching) return <SkeletonCards count={2} />;
     if (error) {
       return <ErrorState isCompact title={t('names.failed')} error={error} onRetry={refetch} />;

@@ -1,6 +1,4 @@
 import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
-import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
 import { CameraCapture } from '@/components/photo/CameraCapture';
@@ -34,14 +32,13 @@ export function PhotoActions({
       <ButtonRow>
         <Button
           variant="secondary"
-          icon={Images}
           label={t('camera.gallery')}
           isLoading={gallery.isPending}
           isDisabled={isOffline}
           onPress={() => validateDestination() && gallery.openGallery()}
         />
         {isCameraDenied ? (
-          <Button icon={Settings} label={t('camera.openSettings')} onPress={system.openSettings} />
+          <Button label={t('camera.openSettings')} onPress={system.openSettings} />
         ) : (
           <Button
             icon={Camera}

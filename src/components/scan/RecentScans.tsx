@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useUnsentScanId } from '@/features/scan/scanAttempts';
@@ -12,10 +13,10 @@ import { ScanRow } from './ScanRow';
 
 const RECENT_SCAN_COUNT = 3;
 
-/** Shows nothing without scans or after a failed load; the history screen has those states. */
+/** Shows no scans after a failed load; the history screen has the error and its Retry. */
 export function RecentScans() {
   const { t } = useTranslation('scan');
-  const { data: scans = [], isPending } = useScanList();
+  const { data: scans = [], isPending, isSuccess } = useScanList();
   const unsentScanId = useUnsentScanId();
 
   return (
@@ -28,6 +29,13 @@ export function RecentScans() {
         />
       )}
       {isPending && <SkeletonCards count={1} />}
+      {isSuccess && scans.length === 0 && (
+        <EmptyState
+          isCompact
+          title={t('history.empty.title')}
+          message={t('history.empty.message')}
+        />
+      )}
       {scans.length > 0 && (
         <SectionHeader
           title={t('history.recent')}

@@ -12,9 +12,9 @@ export const scan: Translation<typeof source> = {
     title: 'One photo checks the box',
     message: 'AI names each item and checks it against the customs rules.',
     tips: {
-      spread: 'Spread the items out',
-      labels: 'Turn the labels up',
-      light: 'Shoot in good light',
+      spread: 'Spread out',
+      labels: 'Labels up',
+      light: 'Good light',
     },
   },
   actions: {
@@ -30,7 +30,7 @@ export const scan: Translation<typeof source> = {
     itemCount_other: '{{count}} items',
   },
   summary: {
-    prohibited: 'Not everything can be sent',
+    prohibited: 'Something has to come out',
     restricted: 'Some items need a closer look',
     allowed: 'These items can all be sent',
   },

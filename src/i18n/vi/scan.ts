@@ -6,9 +6,9 @@ export const scan = {
   },
   mode: { label: 'Cách kiểm tra', photo: 'Bằng ảnh', names: 'Gõ tên' },
   intro: {
-    title: 'Một tấm ảnh, biết cả thùng',
+    title: 'Một tấm ảnh,\nbiết cả thùng',
     message: 'AI nhận ra từng món rồi đối chiếu với quy định hải quan.',
-    tips: { spread: 'Bày rời từng món', labels: 'Quay nhãn lên trên', light: 'Chụp ở chỗ đủ sáng' },
+    tips: { spread: 'Bày rời', labels: 'Rõ nhãn', light: 'Đủ sáng' },
   },
   actions: { takePhoto: 'Chụp ảnh', retake: 'Chụp lại', askAi: 'Hỏi AI', getQuote: 'Tính cước' },
   result: {
@@ -18,8 +18,8 @@ export const scan = {
     itemCount_other: '{{count}} món',
   },
   summary: {
-    prohibited: 'Chưa gửi được cả thùng',
-    restricted: 'Có món cần xem kỹ trước khi gửi',
+    prohibited: 'Cần bỏ bớt hàng',
+    restricted: 'Có món cần xem kỹ',
     allowed: 'Các món này đều được gửi',
   },
   referenceOnly:
@@ -65,12 +65,12 @@ export const scan = {
     failed: 'Chưa quét xong',
   },
   verdictCount: {
-    prohibited_one: '{{count}} món bị cấm',
-    prohibited_other: '{{count}} món bị cấm',
-    restricted_one: '{{count}} món hạn chế',
-    restricted_other: '{{count}} món hạn chế',
-    allowed_one: '{{count}} món được gửi',
-    allowed_other: '{{count}} món được gửi',
+    prohibited_one: '{{count}} bị cấm',
+    prohibited_other: '{{count}} bị cấm',
+    restricted_one: '{{count}} hạn chế',
+    restricted_other: '{{count}} hạn chế',
+    allowed_one: '{{count}} được gửi',
+    allowed_other: '{{count}} được gửi',
   },
   photo: { open: 'Xem ảnh lớn', label: 'Ảnh hàng gửi' },
   camera: {
