@@ -1,7 +1,15 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
-import { getChat, listChats, listMessages, type Chat } from '@/api/generated';
-import { cursorPagination, flattenPages } from '@/features/query/pagination';
+import {
+  getChat,
+  listChats,
+  listMessages,
+  type Chat,
+  type ChatPage,
+  type Message,
+  type MessagePage,
+} from '@/api/generated';
+import { cursorPagination, flattenPages, updatePageItems } from '@/features/query/pagination';
 import { queryClient } from '@/features/query/queryClient';
 
 export const getChatQuery = (id: string) =>
@@ -15,19 +23,36 @@ export const getMessagesQuery = (chatId: string) =>
   infiniteQueryOptions({
     ...cursorPagination,
     queryKey: ['chats', 'messages', chatId],
-    select: flattenPages,
-    queryFn: async ({ pageParam, signal }) =>
+    select: flattenPages<Message>,
+    queryFn: async ({ pageParam, signal }): Promise<MessagePage> =>
       (await listMessages({ path: { id: chatId }, query: { cursor: pageParam }, signal })).data,
   });
 
-/** Caches the latest messages of each chat that has changed, one request at a time. */
-async function prefetchMessages(chats: Chat[], signal: AbortSignal): Promise<void> {
+export function getCachedMessages(chatId: string): Message[] | undefined {
+  const data = queryClient.getQueryData(getMessagesQuery(chatId).queryKey);
+  return data && flattenPages(data);
+}
+
+/** Replaces the cached messages that have these ids, and adds the others as the newest. */
+export function cacheMessages(chatId: string, messages: Message[]): void {
+  const cachedIds = new Set(getCachedMessages(chatId)?.map(({ id }) => id));
+  queryClient.setQueryData(getMessagesQuery(chatId).queryKey, (data) =>
+    updatePageItems(
+      data ?? { pages: [{ items: [] }], pageParams: [undefined] },
+      (items, pageIndex) => [
+        ...(pageIndex === 0 ? messages.filter(({ id }) => !cachedIds.has(id)) : []),
+        ...items.map((item) => messages.find(({ id }) => id === item.id) ?? item),
+      ],
+    ),
+  );
+}
+
+/** Fetches the messages of each changed chat, one request at a time, up to the first failure. */
+async function prefetchMessages(chats: Chat[]): Promise<void> {
   for (const chat of chats) {
-    if (signal.aborted) return;
-    const messagesQuery = getMessagesQuery(chat.id);
-    const newestMessage = queryClient.getQueryData(messagesQuery.queryKey)?.pages[0]?.items[0];
-    if (newestMessage?.created_at !== chat.updated_at) {
-      await queryClient.prefetchInfiniteQuery(messagesQuery);
+    const newestMessage = getCachedMessages(chat.id)?.[0];
+    if (newestMessage?.created_at !== chat.updated_at || newestMessage.status !== 'done') {
+      await queryClient.fetchInfiniteQuery(getMessagesQuery(chat.id));
     }
   }
 }
@@ -36,11 +61,12 @@ async function prefetchMessages(chats: Chat[], signal: AbortSignal): Promise<voi
 export const chatListQuery = infiniteQueryOptions({
   ...cursorPagination,
   queryKey: ['chats', 'list'],
-  select: flattenPages,
-  async queryFn({ pageParam, signal }) {
+  select: flattenPages<Chat>,
+  async queryFn({ pageParam, signal }): Promise<ChatPage> {
     const { data } = await listChats({ query: { cursor: pageParam }, signal });
     data.items.forEach((chat) => queryClient.setQueryData(getChatQuery(chat.id).queryKey, chat));
-    void prefetchMessages(data.items, signal);
+    // A chat that was not prefetched loads, or reports its failure, when it is opened.
+    prefetchMessages(data.items).catch(() => undefined);
     return data;
   },
 });

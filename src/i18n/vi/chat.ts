@@ -1,1 +1,69 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Trợ lý Gửi Xa',
+  newChat: 'Cuộc trò chuyện mới',
+  untitled: 'Hỏi bằng ảnh',
+  list: {
+    emptyTitle: 'Chưa có cuộc trò chuyện nào',
+    emptyMessage: 'Hỏi về hàng cấm, cước phí hay cách đóng gói, giờ nào cũng được.',
+    emptyAction: 'Đặt câu hỏi',
+    unsent: 'Có tin nhắn chưa gửi',
+  },
+  deletion: {
+    title: 'Xoá cuộc trò chuyện?',
+    message: 'Mọi tin nhắn và ảnh trong đó sẽ bị xoá hẳn.',
+    confirm: 'Xoá cuộc trò chuyện',
+    done: 'Đã xoá cuộc trò chuyện',
+  },
+  welcome: {
+    title: 'Bạn định gửi gì?',
+    message: 'Mình tra quy định hải quan và tính cước giúp bạn. Bạn gửi kèm ảnh cũng được.',
+    scanTitle: 'Hỏi về thùng hàng này',
+    scanMessage: 'Mình đã xem kết quả quét của bạn.',
+  },
+  suggestions: {
+    customs: 'Gửi khô bò đi Úc được không?',
+    price: '5 kg cà phê đi Mỹ hết bao nhiêu?',
+    packing: 'Đóng gói nước mắm thế nào?',
+    scanReason: 'Vì sao {{item}} bị cấm gửi đi {{country}}?',
+    scanPapers: 'Gửi đi {{country}} cần giấy tờ gì?',
+    scanPacking: 'Các món này đóng gói thế nào?',
+    scanPrice: 'Cước đi {{country}} khoảng bao nhiêu?',
+  },
+  composer: {
+    label: 'Tin nhắn',
+    placeholder: 'Hỏi về gửi hàng…',
+    send: 'Gửi',
+    tooLong: 'Tin nhắn dài quá. Hãy viết ngắn lại.',
+  },
+  image: {
+    attach: 'Đính kèm ảnh',
+    limit: 'Mỗi tin nhắn kèm được tối đa {{limit}} ảnh.',
+    camera: 'Chụp ảnh',
+    gallery: 'Chọn từ thư viện',
+    view: 'Xem ảnh {{number}}',
+    remove: 'Bỏ ảnh {{number}}',
+    uploading: 'Đang tải ảnh {{number}} lên',
+    retry: 'Tải lại ảnh {{number}}',
+  },
+  question: {
+    spoken: 'Bạn: {{text}}',
+    sending: 'Đang gửi…',
+    deletion: {
+      title: 'Xoá tin nhắn chưa gửi?',
+      message: 'Nội dung và ảnh của tin nhắn này sẽ không được giữ lại.',
+      confirm: 'Xoá tin nhắn',
+    },
+  },
+  reply: {
+    thinking: 'Đang suy nghĩ…',
+    spoken: 'Trợ lý trả lời: {{text}}',
+    referenceOnly: 'Chỉ mang tính tham khảo',
+  },
+  feed: { newMessage: 'Tin nhắn mới', scrollToNewest: 'Xuống tin nhắn mới nhất' },
+  cards: {
+    customsTitle: 'Quy định hải quan {{country}}',
+    packages: '{{packageCount}} kiện',
+    book: 'Tạo đơn',
+    noRates: 'Chưa có bảng giá đi {{country}}. Hãy liên hệ tư vấn viên để được báo giá.',
+  },
+} as const;

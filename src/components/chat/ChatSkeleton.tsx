@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Skeleton';
+
+const QUESTION_WIDTHS = ['68%', '48%'] as const;
+
+export function ChatSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3 pt-1.5">
+      {QUESTION_WIDTHS.map((width) => (
+        <View key={width} className="items-end gap-3">
+          <Skeleton width={width} height={44} radius={18} />
+          <View className="flex-row gap-1.5 self-stretch">
+            <Skeleton width={34} height={26} />
+            <Card className="flex-1 gap-3">
+              <Skeleton width="90%" />
+              <Skeleton width="76%" />
+              <Skeleton width="42%" />
+            </Card>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
