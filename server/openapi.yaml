@@ -1195,6 +1195,7 @@ components:
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
+        password_revoked: { type: boolean, description: This code sign-in removed the password of an unverified account. }
     Role: { type: string, enum: [sender, staff] }
     User:
       type: object

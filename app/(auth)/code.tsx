@@ -26,7 +26,7 @@ export default function CodeScreen() {
 
   async function submitCode(body: CodeInput) {
     const { data: session } = await verifyCode({ body });
-    if (isPasswordReset) setPendingSession(session);
+    if (isPasswordReset || session.password_revoked) setPendingSession(session);
     else await startSession(session);
   }
 

@@ -143,6 +143,19 @@ func TestVerifyCode_RevokesCredentialsOfUnverifiedAccount(t *testing.T) {
 	signIn(server, email, testserver.Password).RequireProblem(http.StatusUnauthorized, api.ErrorCodeInvalidCredentials)
 }
 
+func TestVerifyCode_ReportsOnlyTheSignInThatRevokesPassword(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	signUp(server, email, testserver.Password).RequireSuccess()
+	reportsRevocation := func(address string) bool {
+		return testserver.Decode[api.Session](verifyCode(server.NewClient(), address, requestCode(t, server, address))).PasswordRevoked
+	}
+
+	assert.True(t, reportsRevocation(email), "unverified account")
+	assert.False(t, reportsRevocation(email), "verified account")
+	assert.False(t, reportsRevocation(otherEmail), "new account")
+}
+
 func TestVerifyCode_KeepsCredentialsOfVerifiedAccount(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -55,7 +55,8 @@ func (s *Service) signInWithCode(ctx context.Context, client Client, code matche
 		return api.Session{}, err
 	}
 	now := s.deps.Now()
-	return s.startSession(ctx, new(now.Add(passwordResetTimeout)), func(queries *accountdb.Queries) (uuid.UUID, error) {
+	var isPasswordRevoked bool
+	session, err := s.startSession(ctx, new(now.Add(passwordResetTimeout)), func(queries *accountdb.Queries) (uuid.UUID, error) {
 		user, err := queries.LockOrCreateUser(ctx, accountdb.LockOrCreateUserParams{
 			ID: uuid.New(), Email: code.email, Language: client.Language, CreatedAt: now,
 		})
@@ -64,12 +65,18 @@ func (s *Service) signInWithCode(ctx context.Context, client Client, code matche
 		}
 		// Whoever signed up with this address never proved it, and may not be its owner.
 		if !user.EmailVerified {
+			isPasswordRevoked = user.PasswordHash != nil
 			if err := replaceCredentials(ctx, queries, Principal{UserID: user.ID}, nil); err != nil {
 				return uuid.Nil, err
 			}
 		}
 		return user.ID, code.redeem(ctx, queries, user.ID)
 	})
+	if err != nil {
+		return api.Session{}, err
+	}
+	session.PasswordRevoked = isPasswordRevoked
+	return session, nil
 }
 
 // RequestEmailChangeCode mails a code that only the caller can use, and only to move to that address.

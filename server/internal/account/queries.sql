@@ -8,7 +8,7 @@ RETURNING id;
 INSERT INTO users (id, email, language, created_at)
 VALUES (@id, @email, @language, @created_at)
 ON CONFLICT (email) DO UPDATE SET created_at = users.created_at
-RETURNING id, email_verified;
+RETURNING id, email_verified, password_hash;
 
 -- name: GetUserByEmail :one
 SELECT * FROM users WHERE email = @email;
