@@ -1,0 +1,97 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { playHaptic } from '@/components/ui/haptics';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { showToast } from '@/components/ui/Toast';
+import { useIsOffline } from '@/features/connectivity/connectivity';
+import type { useApiForm } from '@/features/forms/useApiForm';
+import { translateError } from '@/i18n/translateError';
+
+interface EditorScreenProps<Input extends FieldValues, Output> {
+  title: string;
+  subtitle: string;
+  editor: ReturnType<typeof useApiForm<Input, Output>>;
+  saveLabel: string;
+  /** Absent when the record cannot be deleted. */
+  deletion?: { label: string; title: string; message: string; onConfirm: () => Promise<void> };
+  children: ReactNode;
+}
+
+/** Confirms a save or a deletion, and returns to the previous screen. */
+export function closeEditor(message: string): void {
+  playHaptic('success');
+  showToast({ tone: 'success', message });
+  router.back();
+}
+
+/** The frame of a record's form: Save, Delete with its confirmation, and the discard guard. */
+export function EditorScreen<Input extends FieldValues, Output>({
+  editor: { form, submit, isSubmitting, formErrorCode },
+  saveLabel,
+  deletion,
+  children,
+  ...headerProps
+}: EditorScreenProps<Input, Output>) {
+  const isOffline = useIsOffline();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const removal = useMutation({ mutationFn: deletion?.onConfirm });
+  const { isDirty, isSubmitSuccessful } = form.formState;
+  const isClosing = isSubmitting || isSubmitSuccessful || removal.isPending || removal.isSuccess;
+
+  function openSheet() {
+    removal.reset();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <Screen
+      {...headerProps}
+      onBack={router.back}
+      actions={
+        deletion && (
+          <IconButton
+            icon={Trash2}
+            label={deletion.label}
+            isDisabled={isOffline}
+            onPress={openSheet}
+          />
+        )
+      }
+      footer={
+        <>
+          {formErrorCode && <Banner tone="danger" message={translateError(formErrorCode)} />}
+          <Button
+            label={saveLabel}
+            onPress={submit}
+            isLoading={isSubmitting}
+            isDisabled={isOffline}
+          />
+        </>
+      }
+    >
+      {children}
+      {deletion && (
+        <ConfirmSheet
+          isOpen={isSheetOpen && !removal.isSuccess}
+          onClose={() => setIsSheetOpen(false)}
+          onConfirm={() => removal.mutate()}
+          title={deletion.title}
+          message={deletion.message}
+          confirmLabel={deletion.label}
+          isLoading={removal.isPending}
+          error={removal.error}
+        />
+      )}
+      <DiscardGuard isActive={isDirty && !isClosing} />
+    </Screen>
+  );
+}
