@@ -14,6 +14,7 @@ import { playHaptic } from '@/components/ui/haptics';
 import { showToast } from '@/components/ui/Toast';
 import { createDraft, setDraft, useDraftStore } from '@/features/booking/draftStore';
 import type { ConfirmCallbacks } from '@/features/booking/useConfirmBooking';
+import { openOrder } from '@/features/orders/openOrder';
 import { translateError } from '@/i18n/translateError';
 
 const STEP_VIEWS = {
@@ -25,9 +26,9 @@ const STEP_VIEWS = {
 };
 
 /** Back from the order leads to the tabs, past the scan and the quote that it came from. */
-function openOrder(orderId: string): void {
+function leaveToOrder(orderId: string): void {
   router.dismissAll();
-  router.push(`/orders/${orderId}`);
+  openOrder({ id: orderId });
 }
 
 export default function BookingScreen() {
@@ -48,12 +49,15 @@ export default function BookingScreen() {
 
   function openExistingOrder(orderId: string) {
     showToast({ tone: 'danger', message: translateError('order_id_conflict') });
-    openOrder(orderId);
+    leaveToOrder(orderId);
   }
 
   if (createdOrder) {
     return (
-      <OrderCelebration orderCode={createdOrder.code} onFinish={() => openOrder(createdOrder.id)} />
+      <OrderCelebration
+        orderCode={createdOrder.code}
+        onFinish={() => leaveToOrder(createdOrder.id)}
+      />
     );
   }
   return (

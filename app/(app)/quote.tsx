@@ -32,7 +32,7 @@ export default function QuoteScreen() {
     ...EMPTY_PARCEL_VALUES,
   });
   const destination = useController({ control: form.control, name: 'destination_code' });
-  const scrollRef = useScrollToResult(quote?.id);
+  const scrollRef = useScrollToResult(quote?.id ?? formErrorCode);
   // A scan's verdicts hold only for the destination that it was made for.
   const scanId = destination.field.value === params.destination ? params.scan_id : undefined;
 

@@ -3,7 +3,7 @@ import type { CheckedItem } from '@/api/generated';
 import { applyDraftChange, buildRefusalChange, type BookingDraft } from './bookingDraft';
 import {
   buildMissingLines,
-  calculateDeclaredValue,
+  calculateTypedValue,
   EMPTY_DECLARATION_LINE,
   goodsFormSchema,
   mergeCheckedItems,
@@ -79,9 +79,14 @@ test('buildMissingLines skips an item that a line already describes', () => {
   expect(buildMissingLines([SWEATER], buildMissingLines([SWEATER], []))).toEqual([]);
 });
 
-test('calculateDeclaredValue leaves out an incomplete line', () => {
+test('buildMissingLines skips an item whose line was reworded', () => {
+  const line = { ...EMPTY_DECLARATION_LINE, description: 'Wool cardigan', hs_code: '6110' };
+  expect(buildMissingLines([SWEATER], [line])).toEqual([]);
+});
+
+test('calculateTypedValue leaves out an incomplete line', () => {
   const line = { ...EMPTY_DECLARATION_LINE, quantity: '2', unit_value_vnd: '1.250.000' };
-  expect(calculateDeclaredValue([line, { ...line, quantity: '' }])).toBe(2_500_000);
+  expect(calculateTypedValue([line, { ...line, quantity: '' }])).toBe(2_500_000);
 });
 
 describe('applyDraftChange', () => {

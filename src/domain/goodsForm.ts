@@ -3,11 +3,12 @@ import { z } from 'zod';
 import type { CheckedItem, Order } from '@/api/generated';
 import { zDeclarationPurpose } from '@/api/generated/zod.gen';
 
+import { calculateLineValue } from './declaration';
 import { formatNumber } from './formatNumber';
 import type { Language } from './language';
 import { createNumberSchema, parseDecimal, parseVnd } from './parseNumber';
 import { cleanText, foldAccents } from './text';
-import { VERDICTS_BY_STRICTNESS } from './verdicts';
+import { sortByStrictness } from './verdicts';
 
 const lineValuesSchema = z.object({
   description: z.string(),
@@ -90,9 +91,15 @@ export function mergeCheckedItems(
         item_kind && item_kind === item.item_kind && verdict === item.verdict,
     );
   const items = [...scannedItems, ...typedItems.filter((item) => !isRepeated(item))];
-  return VERDICTS_BY_STRICTNESS.flatMap((verdict) =>
-    items.filter((item) => item.verdict === verdict),
-  ).filter((item, index, all) => all.findIndex((other) => hasSameName(item, other)) === index);
+  return sortByStrictness(items).filter(
+    (item, index, all) => all.findIndex((other) => hasSameName(item, other)) === index,
+  );
+}
+
+/** The HS code still identifies a prefilled line after the user has reworded it. */
+function describesSameItem(first: DeclarationLineValues, second: DeclarationLineValues): boolean {
+  const hasSameCode = first.hs_code !== '' && first.hs_code === second.hs_code;
+  return hasSameCode || first.description === second.description;
 }
 
 /** Builds a line for each item that no line of `lines` describes yet. */
@@ -107,13 +114,13 @@ export function buildMissingLines(
       unit_value_vnd: '',
       hs_code: item.hs_code ?? '',
     }))
-    .filter(({ description }) => !lines.some((line) => line.description === description));
+    .filter((newLine) => !lines.some((line) => describesSameItem(line, newLine)));
 }
 
 /** Sums the lines whose quantity and unit value can be parsed. */
-export function calculateDeclaredValue(lines: DeclarationLineValues[]): number {
-  const amountSchema = lineSchema.pick({ quantity: true, unit_value_vnd: true });
+export function calculateTypedValue(lines: DeclarationLineValues[]): number {
+  const draftLineSchema = lineSchema.extend({ description: z.string() });
   return lines
-    .flatMap((line) => amountSchema.safeParse(line).data ?? [])
-    .reduce((total, line) => total + line.quantity * line.unit_value_vnd, 0);
+    .flatMap((line) => draftLineSchema.safeParse(line).data ?? [])
+    .reduce((totalVnd, line) => totalVnd + calculateLineValue(line), 0);
 }

@@ -12,6 +12,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { addressFormSchema, toAddressValues } from '@/domain/addressForm';
 import { formatAddress, formatLocality } from '@/domain/formatAddress';
+import { formatPhone } from '@/domain/formatPhone';
 import { useContactsStep } from '@/features/booking/useAddressSteps';
 
 import { ContinueButton, StepScreen, type StepProps } from './StepScreen';
@@ -23,7 +24,9 @@ export function ContactsStep({ initialDraft }: StepProps) {
     useContactsStep(initialDraft);
   const { field: saveAddress } = useController({ control: form.control, name: 'saveAddress' });
   const [isEditingSender, setIsEditingSender] = useState(
-    () => !addressFormSchema.safeParse(toAddressValues(initialDraft.sender)).success,
+    () =>
+      initialDraft.returnsToReview ||
+      !addressFormSchema.safeParse(toAddressValues(initialDraft.sender)).success,
   );
   if (form.formState.errors.sender && !isEditingSender) setIsEditingSender(true);
 
@@ -61,7 +64,7 @@ export function ContactsStep({ initialDraft }: StepProps) {
           <SummaryRow
             leading={<Flag countryCode={initialDraft.sender.country_code} />}
             title={initialDraft.sender.contact_name}
-            details={[initialDraft.sender.phone, formatAddress(initialDraft.sender)]}
+            details={[formatPhone(initialDraft.sender.phone), formatAddress(initialDraft.sender)]}
             editLabel={t('edit.sender')}
             onEdit={() => setIsEditingSender(true)}
           />

@@ -21,7 +21,7 @@ import { Text } from '@/components/ui/Text';
 import { formatVnd } from '@/domain/formatNumber';
 import {
   buildMissingLines,
-  calculateDeclaredValue,
+  calculateTypedValue,
   EMPTY_DECLARATION_LINE,
   type DeclarationLineValues,
 } from '@/domain/goodsForm';
@@ -179,7 +179,7 @@ function LineActions({ form, items, onAppend }: LineActionsProps) {
       <Card>
         <DetailRow
           label={t('declaration.total')}
-          value={formatVnd(calculateDeclaredValue(lines), language)}
+          value={formatVnd(calculateTypedValue(lines), language)}
         />
       </Card>
     </>

@@ -23,7 +23,7 @@ export function QuoteStep({ initialDraft }: StepProps) {
   const language = useLanguage();
   const { form, submit, isSubmitting, formErrorCode, quote, mode } = useQuoteStep(initialDraft);
   const [hasTriedToContinue, setHasTriedToContinue] = useState(false);
-  const scrollRef = useScrollToResult(quote?.id);
+  const scrollRef = useScrollToResult(quote?.id ?? formErrorCode);
   const hasSelection = getSelectedOption({ quote, mode }) !== undefined;
   const { contact_name, city, country_code } = initialDraft.receiver;
   const destination = `${city}, ${getCountryName(country_code, language)}`;

@@ -15,9 +15,10 @@ import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
 import { buildOrderInput, getSelectedOption, type BookingDraft } from '@/domain/bookingDraft';
 import { getCountryName } from '@/domain/country';
+import { calculateDeclaredValue } from '@/domain/declaration';
 import { formatAddress, formatLocality } from '@/domain/formatAddress';
 import { formatRange, formatVnd, formatWeightKg } from '@/domain/formatNumber';
-import { calculateDeclaredValue } from '@/domain/goodsForm';
+import { formatPhone } from '@/domain/formatPhone';
 import { editStep, useDraftStore } from '@/features/booking/draftStore';
 import { useConfirmBooking, type ConfirmCallbacks } from '@/features/booking/useConfirmBooking';
 import { useGoodsCheck } from '@/features/booking/useGoodsStep';
@@ -45,10 +46,13 @@ export function ReviewStep({ initialDraft, ...callbacks }: StepProps & ConfirmCa
         <Banner
           tone="warning"
           title={t('review.newPriceTitle')}
-          message={t('review.newPrice', {
-            price: formatVnd(option.price_vnd, language),
-            previousPrice: formatVnd(previousPriceVnd, language),
-          })}
+          message={t(
+            option.price_vnd === previousPriceVnd ? 'review.samePrice' : 'review.newPrice',
+            {
+              price: formatVnd(option.price_vnd, language),
+              previousPrice: formatVnd(previousPriceVnd, language),
+            },
+          )}
         />
       )}
       <Button
@@ -105,7 +109,7 @@ function PartiesCard({ draft: { sender, receiver, saveAddress } }: { draft: Book
         leading={<IconTile icon={Send} />}
         overline={t('contacts.sender')}
         title={sender.contact_name}
-        details={[sender.phone, formatAddress(sender)]}
+        details={[formatPhone(sender.phone), formatAddress(sender)]}
         editLabel={t('edit.sender')}
         onEdit={() => editStep('contacts')}
       />
@@ -124,7 +128,7 @@ function ShipmentCard({ draft }: { draft: BookingDraft }) {
     t('review.declaration', {
       purpose: t(`declaration.${declaration.purpose}`),
       count: declaration.lines.length,
-      value: formatVnd(calculateDeclaredValue(goods.declaration.lines), language),
+      value: formatVnd(calculateDeclaredValue(declaration), language),
     });
 
   return (

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,32 +16,38 @@ const SIDES = ['length', 'width', 'height'] as const;
 export function ParcelFields({ form, submit }: Pick<QuoteForm, 'form' | 'submit'>) {
   const { t } = useTranslation('quote');
   const packages = useController({ control: form.control, name: 'packages' });
+  // The fields are too narrow for a message, so each row shows its first one at full width.
+  const { errors } = useFormState({ control: form.control });
+  const sideError = SIDES.map((side) => errors.dimensions_cm?.[side]).find(Boolean);
 
   return (
     <>
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={form.control}
-          name="weight_kg"
-          label={t('form.weight')}
-          suffix="kg"
-          inputMode="decimal"
-          autoComplete="off"
-          returnKeyType="done"
-          onSubmitEditing={submit}
-          className="flex-1"
-        />
-        <NumberStepper
-          label={t('form.packages')}
-          value={packages.field.value}
-          onChange={packages.field.onChange}
-          error={translateFieldError(packages.fieldState.error)}
-          min={1}
-          max={MAX_PACKAGE_COUNT}
-          className="min-w-32 flex-1"
-        />
-      </View>
-      <Field label={t('form.dimensions')}>
+      <Field label={t('form.weight')} isLabelHidden error={translateFieldError(errors.weight_kg)}>
+        <View className="flex-row gap-3">
+          <FormTextField
+            control={form.control}
+            name="weight_kg"
+            label={t('form.weight')}
+            suffix="kg"
+            isErrorHidden
+            inputMode="decimal"
+            autoComplete="off"
+            returnKeyType="done"
+            onSubmitEditing={submit}
+            className="flex-1"
+          />
+          <NumberStepper
+            label={t('form.packages')}
+            value={packages.field.value}
+            onChange={packages.field.onChange}
+            error={translateFieldError(packages.fieldState.error)}
+            min={1}
+            max={MAX_PACKAGE_COUNT}
+            className="min-w-32 flex-1"
+          />
+        </View>
+      </Field>
+      <Field label={t('form.dimensions')} error={translateFieldError(sideError)}>
         <View className="flex-row gap-2">
           {SIDES.map((side, index) => {
             const nextSide = SIDES[index + 1];
@@ -53,6 +59,7 @@ export function ParcelFields({ form, submit }: Pick<QuoteForm, 'form' | 'submit'
                   label={t(`form.${side}`)}
                   placeholder={t(`form.${side}`)}
                   isLabelHidden
+                  isErrorHidden
                   isCentered
                   inputMode="decimal"
                   autoComplete="off"

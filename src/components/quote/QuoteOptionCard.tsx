@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Mode, QuoteOption } from '@/api/generated';
 import { modeAppearances } from '@/components/shipping/modeAppearances';
@@ -12,6 +12,9 @@ import { Text } from '@/components/ui/Text';
 import { formatRange, formatVnd, formatWeightKg } from '@/domain/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
 
+/** On a narrower screen the icon gives way, so that the name and the price share a line. */
+const MIN_WIDTH_WITH_ICON = 360;
+
 interface QuoteOptionCardProps {
   option: QuoteOption;
   isSelected?: boolean;
@@ -21,6 +24,7 @@ interface QuoteOptionCardProps {
 export function QuoteOptionCard({ option, isSelected, onPress }: QuoteOptionCardProps) {
   const { t } = useTranslation(['quote', 'common']);
   const language = useLanguage();
+  const { width } = useWindowDimensions();
   const appearance = modeAppearances[option.mode];
   const name = t(`common:mode.${option.mode}`);
   const price = formatVnd(option.price_vnd, language);
@@ -37,7 +41,7 @@ export function QuoteOptionCard({ option, isSelected, onPress }: QuoteOptionCard
       accessibilityLabel={[name, price, transit, weight, tag].join(', ')}
       className="flex-row items-center gap-3"
     >
-      <IconTile {...appearance} />
+      {width >= MIN_WIDTH_WITH_ICON && <IconTile {...appearance} />}
       <View className="flex-1 gap-0.5">
         <WrappingRow>
           <Text weight="semibold">{name}</Text>

@@ -4,20 +4,23 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { durationsMs } from '@/theme/tokens';
 
-/** Returns a `Screen`'s `scrollRef`. On a small phone the cards arrive below the form, unseen. */
-export function useScrollToResult(quoteId: string | undefined) {
+/**
+ * Returns a `scrollRef` that reveals each new quote or failure, identified by `resultKey`. On a
+ * small phone it would otherwise arrive below the form, unseen.
+ */
+export function useScrollToResult(resultKey: string | undefined) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (!quoteId) return;
+    if (!resultKey) return;
     // The delay lets the keyboard close and the cards take their place.
     const timer = setTimeout(
       () => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }),
       durationsMs.normal,
     );
     return () => clearTimeout(timer);
-  }, [quoteId, isMotionReduced]);
+  }, [resultKey, isMotionReduced]);
 
   return scrollRef;
 }

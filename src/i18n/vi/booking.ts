@@ -1,9 +1,9 @@
 export const booking = {
   steps: {
     destination: 'Gửi đến đâu?',
-    quote: 'Gửi bằng cách nào?',
+    quote: 'Gửi thế nào?',
     contacts: 'Ai gửi, ai nhận?',
-    goods: 'Trong thùng có gì?',
+    goods: 'Bạn gửi gì?',
     review: 'Xem lại đơn',
   },
   progress: 'Bước {{number}} trên {{total}}',
@@ -85,6 +85,7 @@ export const booking = {
     estimate: 'Cước ước tính',
     newPriceTitle: 'Báo giá cũ không còn dùng được',
     newPrice: 'Giá mới là {{price}} (trước đó {{previousPrice}}). Hãy xem rồi xác nhận lại.',
+    samePrice: 'Giá mới vẫn là {{price}}. Hãy xác nhận lại.',
     partners:
       'Hàng do đối tác vận chuyển đảm nhận. Gửi Xa cung cấp thông tin tham khảo và giá ước tính; tư vấn viên sẽ chốt giá sau khi cân hàng.',
     confirm: 'Xác nhận tạo đơn',

@@ -5,7 +5,7 @@ export const quote = {
     destination: 'Gửi đến',
     weight: 'Tổng cân nặng',
     packages: 'Số kiện',
-    dimensions: 'Kích thước mỗi kiện, cm (không bắt buộc)',
+    dimensions: 'Kích thước mỗi kiện, cm (nếu có)',
     length: 'Dài',
     width: 'Rộng',
     height: 'Cao',
