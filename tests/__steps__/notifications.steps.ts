@@ -68,8 +68,8 @@ const notificationSteps: StepDefinitions = ({ given, when, then }) => {
 
   given('a consultant has used this phone and signed out', async () => {
     staffSession = await signInAs('staff');
-    app = await launchApp({ session: staffSession, services, url: `/staff/orders/${order.id}` });
-    await screen.findAllByText(/1-2-3 Umeda/);
+    app = await launchApp({ session: staffSession, services, url: '/notifications' });
+    await screen.findAllByText(/^Đơn mới/);
     await waitFor(() => expect(services.push.token).not.toBeNull());
     await act(signOut);
     await app.waitForPathname('/sign-in');
@@ -165,7 +165,7 @@ const notificationSteps: StepDefinitions = ({ given, when, then }) => {
   then('the phone stores nothing of the consultant', async () => {
     const storageKeys = await AsyncStorage.getAllKeys();
     expect(storageKeys.filter((key) => key.includes(staffSession.user.id))).toEqual([]);
-    expect(queryClient.getQueriesData({ queryKey: ['staff-orders'] })).toEqual([]);
+    expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain('"for_staff":true');
   });
 
   then('Profile setup is open', () => app.waitForPathname('/profile-setup'));

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { ORIGIN_COUNTRY_CODE } from '@/domain/country';
 import type { AddressBinding } from '@/features/addresses/bindAddress';
 import { useAddressPaste } from '@/features/addresses/useAddressPaste';
 
@@ -13,14 +12,13 @@ import { PasteAddressSheet } from './PasteAddressSheet';
 
 interface PasteAddressBarProps {
   address: AddressBinding;
-  isSender?: boolean;
   /** More chips, after the paste chip. */
   children?: ReactNode;
 }
 
-export function PasteAddressBar({ address, isSender = false, children }: PasteAddressBarProps) {
+export function PasteAddressBar({ address, children }: PasteAddressBarProps) {
   const { t } = useTranslation('addresses');
-  const paste = useAddressPaste(address, isSender ? ORIGIN_COUNTRY_CODE : undefined);
+  const paste = useAddressPaste(address);
   useAnnouncement(paste.canUndo ? t('paste.done') : undefined);
 
   return (

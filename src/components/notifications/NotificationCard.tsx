@@ -40,11 +40,13 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
         <Text variant="caption" color={isUnread ? 'text' : 'textMuted'}>
           {body}
         </Text>
-        <Text variant="badge" weight="regular" color="textMuted">
-          {time}
-        </Text>
+        <View className="flex-row items-center justify-between">
+          <Text variant="badge" weight="regular" color="textMuted">
+            {time}
+          </Text>
+          {isUnread && <View className="size-2.5 rounded-full bg-primary" />}
+        </View>
       </View>
-      {isUnread && <View className="mt-1.5 size-2.5 rounded-full bg-primary" />}
     </Card>
   );
 }

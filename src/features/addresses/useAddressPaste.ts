@@ -9,7 +9,7 @@ import { cleanText } from '@/domain/text';
 import type { AddressBinding } from './bindAddress';
 
 /** Fills `address` from the clipboard. The sheet takes over when that is empty, denied or fails. */
-export function useAddressPaste(address: AddressBinding, fixedCountryCode?: string) {
+export function useAddressPaste(address: AddressBinding) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [sheetText, setSheetText] = useState('');
   const [replacedValues, setReplacedValues] = useState<AddressValues>();
@@ -21,11 +21,7 @@ export function useAddressPaste(address: AddressBinding, fixedCountryCode?: stri
     },
     onSuccess(parsed) {
       const values = address.getValues();
-      const pastedValues = applyParsedAddress(values, parsed);
-      address.setValues({
-        ...pastedValues,
-        country_code: fixedCountryCode ?? pastedValues.country_code,
-      });
+      address.setValues(applyParsedAddress(values, parsed));
       setReplacedValues(values);
       setIsSheetOpen(false);
       setSheetText('');

@@ -5,7 +5,6 @@ import { useServices, type PushMessage } from '@/device/services';
 import { useIsOffline } from '@/features/connectivity/connectivity';
 import { queryClient } from '@/features/query/queryClient';
 import { useCurrentUser } from '@/features/session/session';
-import { useLanguage } from '@/i18n/useLanguage';
 
 import { createBatchScheduler } from './createBatchScheduler';
 import { createDuplicateFilter, type Channel } from './createDuplicateFilter';
@@ -37,7 +36,6 @@ const getIsInBackground = () => AppState.currentState === 'background';
 export function useLiveUpdates(onMessage: (message: PushMessage) => void): void {
   const { push } = useServices();
   const { role } = useCurrentUser();
-  const language = useLanguage();
   const isOffline = useIsOffline();
   const isInBackground = useSyncExternalStore(subscribeToAppState, getIsInBackground);
   const [isFirstCopy] = useState(createDuplicateFilter);
@@ -59,9 +57,9 @@ export function useLiveUpdates(onMessage: (message: PushMessage) => void): void 
   useEffect(() => push.onReceive((message) => handleMessage(message, 'push')), [push]);
   useEffect(() => refetchScheduler.cancel, []);
 
-  // The server reads the role and the language once for each connection.
+  // The server reads the role once for each connection.
   useEffect(() => {
     if (isOffline || isInBackground) return;
     return subscribeToLiveEvents((event) => handleEvent(event));
-  }, [isOffline, isInBackground, role, language]);
+  }, [isOffline, isInBackground, role]);
 }
