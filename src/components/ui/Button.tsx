@@ -70,7 +70,7 @@ export function ButtonRow({ children }: { children: ReactNode }) {
     <View className="flex-row flex-wrap gap-2">
       {Children.map(
         children,
-        (child) => child && <View className="min-w-[45%] max-w-full grow">{child}</View>,
+        (child) => child && <View className="min-w-[40%] max-w-full grow">{child}</View>,
       )}
     </View>
   );
