@@ -13,7 +13,7 @@ const pressButton = (page: Page, name: string) =>
   page.getByRole('button', { name, exact: true }).click();
 
 async function waitForText(page: Page, text: string): Promise<Page> {
-  await page.getByText(text).first().waitFor();
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
   return page;
 }
 

@@ -1,4 +1,5 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import PackageOpen from 'lucide-react-native/icons/package-open';
 import Sun from 'lucide-react-native/icons/sun';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +8,9 @@ import { View } from 'react-native';
 import { FramingGuide } from '@/components/photo/FramingGuide';
 import { Hero } from '@/components/ui/Hero';
 import { Icon } from '@/components/ui/Icon';
-import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
+
+import { ScanSweep } from './ScanSweep';
 
 const TIPS = [
   { key: 'spread', icon: LayoutGrid },
@@ -30,7 +32,10 @@ export function PhotoScanIntro() {
           </Text>
         </View>
         <View className="h-24 w-24 items-center justify-center">
-          <Mascot size={78} />
+          <Icon icon={PackageOpen} color="onFill" size={48} />
+          <View className="absolute inset-2">
+            <ScanSweep />
+          </View>
           <FramingGuide cornerSize={22} />
         </View>
       </View>

@@ -2,7 +2,7 @@ export const scan = {
   title: 'Quét hàng',
   destination: {
     label: 'Nước nhận',
-    required: 'Hãy chọn nước nhận trước, vì mỗi nước có quy định riêng.',
+    required: 'Hãy chọn nước nhận trước: mỗi nước một quy định.',
   },
   mode: { label: 'Cách kiểm tra', photo: 'Bằng ảnh', names: 'Gõ tên' },
   intro: {
@@ -56,7 +56,7 @@ export const scan = {
     openUnsent: 'Xem lại',
     empty: {
       title: 'Chưa có lần quét nào',
-      message: 'Chụp ảnh thùng hàng, kết quả sẽ được lưu ở đây.',
+      message: 'Kết quả quét sẽ được lưu ở đây.',
     },
   },
   status: {
