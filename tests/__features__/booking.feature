@@ -154,6 +154,33 @@ Feature: Quote and booking
     Then I see "Bước 5 trên 5"
     And I see "Có 1 món bị cấm gửi đi Nhật Bản"
 
+  Scenario: A linked scan fills the description, and its prohibited item is repeated on the review
+    Given I have scanned a parcel
+    And I have calculated a quote
+    When I choose the air service
+    And I complete the address and service steps
+    And I complete the contact step
+    And I link that scan
+    And I press "Tiếp tục"
+    Then I see "Có đính kèm lần quét"
+    And I see "Có 1 món bị cấm gửi đi Nhật Bản"
+
+  Scenario: Another destination drops the quote
+    Given I have calculated a quote
+    When I choose the air service
+    And I choose the destination "Mỹ"
+    And I type "San Jose" into "Thành phố hoặc mã bưu chính"
+    And I type "120 Main St" into "Số nhà, tên đường"
+    And I type "95112" into "Mã bưu chính"
+    And I press "Tiếp tục"
+    Then I see "1.850.000 ₫"
+
+  Scenario: Android's back button goes back one step
+    Given I have an order to a saved address
+    And I am reviewing its Rebook
+    When I press the hardware back button
+    Then I see "Bước 4 trên 5"
+
   Scenario: A field that Confirm refuses opens its step
     Given I have an order to a saved address
     And I am reviewing its Rebook
@@ -195,11 +222,11 @@ Feature: Quote and booking
     And I am reviewing its Rebook
     And the draft's quote is <problem>
     When I press "Xác nhận tạo đơn"
-    Then I see "Giá mới là 830.000 ₫"
+    Then I see "<message>"
     When I press "Xác nhận tạo đơn"
     Then I have a copy of that order with another quote
 
     Examples:
-      | problem             |
-      | gone                |
-      | for another country |
+      | problem             | message                        |
+      | gone                | Giá mới vẫn là 830.000 ₫       |
+      | for another country | Giá mới là 830.000 ₫ (trước đó |

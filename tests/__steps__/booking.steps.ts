@@ -2,13 +2,21 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { autoBindSteps, loadFeature, type StepDefinitions } from 'jest-cucumber';
 import { randomUUID } from 'node:crypto';
+import { BackHandler } from 'react-native';
 
-import { listOrders, setPushToken, type Order, type Session } from '@/api/generated';
+import {
+  listOrders,
+  setPushToken,
+  type CargoScan,
+  type Order,
+  type Session,
+} from '@/api/generated';
 import { setDraftQuote } from '@/features/booking/draftStore';
 
 import { callAs, createAccount, createOrder, createQuote, signInAs } from '../support/api';
 import { launchApp, type TestApp } from '../support/app';
 import { setAirplaneMode } from '../support/device';
+import { scanSamplePhoto } from '../support/scans';
 
 const CONFIRM_LABEL = 'Xác nhận tạo đơn';
 const SERVICE_CARD_NAME = /^(Hàng không|Chuyển phát|Đường biển), /;
@@ -47,11 +55,14 @@ const bookingSteps: StepDefinitions = ({ given, when, then }) => {
   let session: Session;
   let app: TestApp;
   let order: Order;
+  let scan: CargoScan;
   let staffPushToken: string;
+  let addBackListener: jest.SpiedFunction<typeof BackHandler.addEventListener>;
 
   const listMyOrders = async () => (await listOrders(callAs(session))).data.items;
 
   given('I have an account', async () => {
+    addBackListener = jest.spyOn(BackHandler, 'addEventListener');
     session = await createAccount();
   });
 
@@ -76,6 +87,10 @@ const bookingSteps: StepDefinitions = ({ given, when, then }) => {
     });
   });
 
+  given('I have scanned a parcel', async () => {
+    scan = await scanSamplePhoto(session, 'JP');
+  });
+
   given('I am reviewing its Rebook', async () => {
     app = await launchApp({ session, url: `/orders/${order.id}` });
     await pressButton(/^Đặt lại/);
@@ -83,13 +98,11 @@ const bookingSteps: StepDefinitions = ({ given, when, then }) => {
     await expectText('Bước 5 trên 5');
   });
 
-  given("the draft's quote is gone", async () => {
-    const quote = await createQuote(session);
-    act(() => setDraftQuote({ ...quote, id: randomUUID() }));
-  });
-
-  given("the draft's quote is for another country", async () => {
-    const quote = await createQuote(session, { destination_code: 'AU' });
+  given(/^the draft's quote is (gone|for another country)$/, async (problem: string) => {
+    const quote =
+      problem === 'gone'
+        ? { ...(await createQuote(session)), id: randomUUID() }
+        : await createQuote(session, { destination_code: 'AU' });
     act(() => setDraftQuote(quote));
   });
 
@@ -124,7 +137,7 @@ const bookingSteps: StepDefinitions = ({ given, when, then }) => {
   });
 
   when(/^I choose the destination "(.*)"$/, async (name: string) => {
-    await pressButton(/^Gửi đến/);
+    await pressButton(/^(Gửi đến|Quốc gia): /);
     fireEvent.press(await screen.findByRole('radio', { name }));
   });
 
@@ -145,6 +158,19 @@ const bookingSteps: StepDefinitions = ({ given, when, then }) => {
     await typeText('090 1234 5678', 'Số điện thoại người nhận');
     expect(screen.getByRole('switch', { name: 'Lưu địa chỉ này' })).toBeChecked();
     await pressButton('Tiếp tục');
+  });
+
+  when('I link that scan', async () => {
+    await pressButton('Đính kèm lần quét');
+    const itemNames = scan.items.map(({ name }) => name).join(', ');
+    fireEvent.press(await screen.findByText(itemNames));
+    await screen.findByDisplayValue(itemNames);
+  });
+
+  when('I press the hardware back button', () => {
+    // Android calls the newest listener first.
+    const [, listener] = addBackListener.mock.lastCall ?? [];
+    act(() => void listener?.({ type: 'hardwareBackPress', timeStamp: Date.now() }));
   });
 
   when('I confirm and the response is lost', async () => {
