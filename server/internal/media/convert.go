@@ -8,7 +8,6 @@ import (
 	"image"
 	"image/color"
 	"image/jpeg"
-	"image/png"
 	"io"
 	"runtime/debug"
 
@@ -25,68 +24,71 @@ const (
 	maxInputSide  = 65_535
 	maxStoredSide = 2048
 	jpegQuality   = 85
-	// smallPixelBudget admits four of the largest photos that the app sends.
-	smallPixelBudget = 4 * maxStoredSide * maxStoredSide
+	// maxSmallImageBytes admits each photo that the app sends, and smallBudgetBytes five typical ones.
+	maxSmallImageBytes = 16 << 20
+	smallBudgetBytes   = 32 << 20
+	// largeBudgetBytes admits a baseline JPEG or an 8-bit PNG of maxPixelCount.
+	largeBudgetBytes = 310_000_000
 )
 
-// converter bounds memory by bounding the pixels that are decoded at once.
-// Images that need resizing have a budget of their own, so that the app's photos never queue behind them.
+// converter bounds the memory of the images that are converted at once.
+// Large images have a budget of their own, so that the app's photos never queue behind them.
 type converter struct {
-	smallPixels *semaphore.Weighted
-	largePixels *semaphore.Weighted
+	smallBudget *semaphore.Weighted
+	largeBudget *semaphore.Weighted
 }
 
 func newConverter() *converter {
-	return &converter{smallPixels: semaphore.NewWeighted(smallPixelBudget), largePixels: semaphore.NewWeighted(maxPixelCount)}
+	return &converter{smallBudget: semaphore.NewWeighted(smallBudgetBytes), largeBudget: semaphore.NewWeighted(largeBudgetBytes)}
 }
 
 // convertToJPEG returns the JPEG or PNG in file as an upright JPEG of at most maxStoredSide, without metadata.
 func (c *converter) convertToJPEG(ctx context.Context, file io.ReaderAt) ([]byte, error) {
-	config, decode, err := readHeader(file)
+	header, err := readHeader(file)
 	if err != nil {
 		return nil, newUnsupportedError(err)
 	}
-	longestSide, pixelCount := max(config.Width, config.Height), int64(config.Width)*int64(config.Height)
-	if pixelCount > maxPixelCount || longestSide > maxInputSide {
+	if int64(header.Width)*int64(header.Height) > maxPixelCount || max(header.Width, header.Height) > maxInputSide {
 		return nil, problem.New(api.ErrorCodeImageTooManyPixels, "image must have at most %d pixels and %d on a side, got %d x %d",
-			maxPixelCount, maxInputSide, config.Width, config.Height)
+			maxPixelCount, maxInputSide, header.Width, header.Height)
 	}
+	release, err := c.reserveMemory(ctx, header.estimateMemory())
+	if err != nil {
+		return nil, err
+	}
+	defer release()
 
-	budget := c.smallPixels
-	if longestSide > maxStoredSide {
-		budget = c.largePixels
-	}
-	if err := budget.Acquire(ctx, pixelCount); err != nil {
-		return nil, fmt.Errorf("wait to decode %d pixels: %w", pixelCount, err)
-	}
-	defer budget.Release(pixelCount)
-	if longestSide > maxStoredSide {
-		// Otherwise the next image is allocated while the collector still holds this one.
-		defer debug.FreeOSMemory()
-	}
-
-	source, err := decode(newFileReader(file))
+	source, err := header.decode(newFileReader(file))
 	if err != nil {
 		return nil, newUnsupportedError(err)
 	}
 	var encoded bytes.Buffer
-	if err := jpeg.Encode(&encoded, normalizeImage(source, readOrientation(newFileReader(file))), &jpeg.Options{Quality: jpegQuality}); err != nil {
+	if err := jpeg.Encode(&encoded, normalizeImage(source, header.orientation), &jpeg.Options{Quality: jpegQuality}); err != nil {
 		return nil, fmt.Errorf("encode JPEG: %w", err)
 	}
 	return encoded.Bytes(), nil
 }
 
-// readHeader names the two decoders, because image.Decode also accepts every format that a dependency registers.
-func readHeader(file io.ReaderAt) (config image.Config, decode func(io.Reader) (image.Image, error), err error) {
-	if config, err = jpeg.DecodeConfig(newFileReader(file)); err == nil {
-		decode = jpeg.Decode
-	} else if config, err = png.DecodeConfig(newFileReader(file)); err == nil {
-		decode = png.Decode
+// reserveMemory waits until byteCount fits in its budget, and refuses a byteCount that never will.
+func (c *converter) reserveMemory(ctx context.Context, byteCount int64) (release func(), err error) {
+	if byteCount > largeBudgetBytes {
+		return nil, problem.New(api.ErrorCodeImageTooManyPixels,
+			"image must convert within %d bytes of memory, but its size and encoding need %d", largeBudgetBytes, byteCount)
 	}
-	if err == nil && min(config.Width, config.Height) == 0 {
-		err = fmt.Errorf("image is %d x %d pixels", config.Width, config.Height)
+	budget, isLarge := c.smallBudget, byteCount > maxSmallImageBytes
+	if isLarge {
+		budget = c.largeBudget
 	}
-	return config, decode, err
+	if err := budget.Acquire(ctx, byteCount); err != nil {
+		return nil, fmt.Errorf("wait for %d bytes of memory: %w", byteCount, err)
+	}
+	return func() {
+		if isLarge {
+			// Otherwise the next image is allocated while the collector still holds this one.
+			debug.FreeOSMemory()
+		}
+		budget.Release(byteCount)
+	}, nil
 }
 
 // normalizeImage resizes first, so that the other steps copy only a small image.

@@ -29,10 +29,14 @@ func encodePhoto(t testing.TB, width, height int) []byte {
 	return encoded.Bytes()
 }
 
-func encodeTransparentPNG(t testing.TB) []byte {
+func encodePNG(t testing.TB, source image.Image) []byte {
 	var encoded bytes.Buffer
-	require.NoError(t, png.Encode(&encoded, image.NewNRGBA(image.Rect(0, 0, 8, 8))))
+	require.NoError(t, png.Encode(&encoded, source))
 	return encoded.Bytes()
+}
+
+func encodeTransparentPNG(t testing.TB) []byte {
+	return encodePNG(t, image.NewNRGBA(image.Rect(0, 0, 8, 8)))
 }
 
 // addOrientation inserts an EXIF segment that has one tag.
@@ -52,6 +56,16 @@ func declareSize(content []byte, width, height uint32) []byte {
 	binary.BigEndian.PutUint32(content[16:], width)
 	binary.BigEndian.PutUint32(content[20:], height)
 	binary.BigEndian.PutUint32(content[29:], crc32.ChecksumIEEE(content[12:29]))
+	return content
+}
+
+// declareFrame returns a copy of a baseline JPEG with another frame type and size, and the same pixels.
+func declareFrame(photo []byte, marker, width, height uint16) []byte {
+	content := slices.Clone(photo)
+	frame := content[bytes.Index(content, []byte{0xFF, 0xC0}):]
+	binary.BigEndian.PutUint16(frame, marker)
+	binary.BigEndian.PutUint16(frame[5:], height)
+	binary.BigEndian.PutUint16(frame[7:], width)
 	return content
 }
 
@@ -127,6 +141,8 @@ func TestConvertToJPEG_RejectsUnusableContent(t *testing.T) {
 		{"GIF", animation.Bytes(), api.ErrorCodeImageUnsupported},
 		{"truncated JPEG", photo[:len(photo)/2], api.ErrorCodeImageUnsupported},
 		{"over 50 megapixels", declareSize(encodeTransparentPNG(t), 10_000, 5_001), api.ErrorCodeImageTooManyPixels},
+		{"16-bit PNG of 50 megapixels", declareSize(encodePNG(t, image.NewGray16(image.Rect(0, 0, 8, 8))), 10_000, 5_000), api.ErrorCodeImageTooManyPixels},
+		{"progressive JPEG of 50 megapixels", declareFrame(photo, markerProgressiveFrame, 10_000, 5_000), api.ErrorCodeImageTooManyPixels},
 		{"one long row", declareSize(encodeTransparentPNG(t), 40_000_000, 1), api.ErrorCodeImageTooManyPixels},
 	} {
 		_, err := newConverter().convertToJPEG(t.Context(), bytes.NewReader(testCase.content))

@@ -141,3 +141,21 @@ func TestDeleteUnused_KeepsOnlyRecentAndUsedImages(t *testing.T) {
 
 	assert.ElementsMatch(t, []string{scanned, recent}, listFiles(t, server))
 }
+
+func TestDeleteOrphanedFiles_RemovesOnlyOldFilesWithoutARow(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	stored := server.NewSender().UploadImage()
+	deletedClient := server.NewSender()
+	deletedClient.UploadImage()
+	recent := deletedClient.UploadImage()
+	_, err := server.Pool.Exec(t.Context(), "DELETE FROM users WHERE id = $1", deletedClient.User.ID)
+	require.NoError(t, err)
+	server.Clock.Advance(25 * time.Hour)
+	recentFile := filepath.Join(server.Settings.Media.Directory, deletedClient.User.ID.String(), recent)
+	require.NoError(t, os.Chtimes(recentFile, time.Time{}, server.Clock.Now()))
+
+	require.NoError(t, server.Services.Media.DeleteOrphanedFiles(t.Context()))
+
+	assert.ElementsMatch(t, []string{stored, recent}, listFiles(t, server))
+}

@@ -18,24 +18,12 @@ var transformByOrientation = map[int]func(image.Image) *image.NRGBA{
 // readOrientation returns the EXIF orientation of a JPEG, or 0 when it has none.
 // imaging.AutoOrientation would rotate before resizing, which takes 200 MB more at 50 megapixels.
 func readOrientation(reader io.Reader) int {
-	const startOfImage, startOfScan, exifSegment, lengthBytes = 0xFFD8, 0xFFDA, 0xFFE1, 2
-	var signature uint16
-	if binary.Read(reader, binary.BigEndian, &signature) != nil || signature != startOfImage {
-		return 0
-	}
-	for {
-		var segment struct{ Marker, Length uint16 }
-		if binary.Read(reader, binary.BigEndian, &segment) != nil || segment.Marker == startOfScan || segment.Length < lengthBytes {
-			return 0
-		}
-		content := make([]byte, segment.Length-lengthBytes)
-		if _, err := io.ReadFull(reader, content); err != nil {
-			return 0
-		}
-		if tiff, isExif := bytes.CutPrefix(content, []byte("Exif\x00\x00")); isExif && segment.Marker == exifSegment {
+	for marker, content := range readSegments(reader) {
+		if tiff, isExif := bytes.CutPrefix(content, []byte("Exif\x00\x00")); isExif && marker == markerExif {
 			return findOrientationTag(tiff)
 		}
 	}
+	return 0
 }
 
 // findOrientationTag searches the first directory of a TIFF structure.

@@ -23,3 +23,7 @@ WHERE media.user_id = @user_id AND media.image_path = ANY(@image_paths::text[])
     AND NOT EXISTS (SELECT FROM cargo_scans WHERE cargo_scans.image_path = media.image_path)
     AND NOT EXISTS (SELECT FROM message_images WHERE message_images.image_path = media.image_path)
 RETURNING *;
+
+-- name: ListUnknownImagePaths :many
+SELECT candidate::text FROM unnest(@image_paths::text[]) AS candidate
+WHERE NOT EXISTS (SELECT FROM media WHERE media.image_path = candidate);

@@ -8,8 +8,10 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"maps"
 	"mime/multipart"
 	"os"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -132,6 +134,38 @@ func (s *Service) DeleteUnused(ctx context.Context) error {
 		return fmt.Errorf("delete unused media: %w", err)
 	}
 	return errors.Join(s.removeFiles(rows), s.volume.removeTemporaryFiles(cutoff))
+}
+
+// DeleteOrphanedFiles removes old files that have no row, which a crash or a failed removal leaves behind.
+func (s *Service) DeleteOrphanedFiles(ctx context.Context) error {
+	const usersPerQuery = 200
+	userIDs, err := s.volume.listUserIDs()
+	failures := []error{err}
+	for batch := range slices.Chunk(userIDs, usersPerQuery) {
+		failures = append(failures, s.deleteOrphanedFilesOfUsers(ctx, batch))
+	}
+	return errors.Join(failures...)
+}
+
+func (s *Service) deleteOrphanedFilesOfUsers(ctx context.Context, userIDs []uuid.UUID) error {
+	var failures []error
+	fileByImagePath := map[string]string{}
+	for _, userID := range userIDs {
+		imagePaths, err := listNames(s.volume.getUserDirectory(userID))
+		failures = append(failures, err)
+		for _, imagePath := range imagePaths {
+			fileByImagePath[imagePath] = s.volume.getImageFile(userID, imagePath)
+		}
+	}
+	unknownPaths, err := s.queries.ListUnknownImagePaths(ctx, slices.Collect(maps.Keys(fileByImagePath)))
+	if err != nil {
+		return fmt.Errorf("look up %d image paths: %w", len(fileByImagePath), err)
+	}
+	for _, imagePath := range unknownPaths {
+		// A recent file may be an upload whose row is about to be inserted.
+		failures = append(failures, removeOldFile(fileByImagePath[imagePath], s.deps.Now().Add(-unusedRetention)))
+	}
+	return errors.Join(failures...)
 }
 
 // DeleteUserFiles removes every file of a deleted user.

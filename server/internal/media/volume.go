@@ -61,17 +61,43 @@ func (v volume) removeImage(userID uuid.UUID, imagePath string) error {
 	return ignoreMissingFile(os.Remove(v.getImageFile(userID, imagePath)))
 }
 
-func (v volume) removeTemporaryFiles(modifiedBefore time.Time) error {
-	entries, err := os.ReadDir(v.getTemporaryDirectory())
-	failures := []error{ignoreMissingFile(err)}
-	for _, entry := range entries {
-		info, err := entry.Info()
-		if err == nil && info.ModTime().Before(modifiedBefore) {
-			err = os.Remove(filepath.Join(v.getTemporaryDirectory(), entry.Name()))
+// listUserIDs returns each user who has a directory.
+func (v volume) listUserIDs() ([]uuid.UUID, error) {
+	names, err := listNames(v.root)
+	var userIDs []uuid.UUID
+	for _, name := range names {
+		if userID, err := uuid.Parse(name); err == nil {
+			userIDs = append(userIDs, userID)
 		}
-		failures = append(failures, ignoreMissingFile(err))
+	}
+	return userIDs, err
+}
+
+func (v volume) removeTemporaryFiles(modifiedBefore time.Time) error {
+	names, err := listNames(v.getTemporaryDirectory())
+	failures := []error{err}
+	for _, name := range names {
+		failures = append(failures, removeOldFile(filepath.Join(v.getTemporaryDirectory(), name), modifiedBefore))
 	}
 	return errors.Join(failures...)
+}
+
+// listNames treats a missing directory as empty.
+func listNames(directory string) ([]string, error) {
+	entries, err := os.ReadDir(directory)
+	names := make([]string, len(entries))
+	for index, entry := range entries {
+		names[index] = entry.Name()
+	}
+	return names, ignoreMissingFile(err)
+}
+
+func removeOldFile(file string, modifiedBefore time.Time) error {
+	info, err := os.Stat(file)
+	if err == nil && info.ModTime().Before(modifiedBefore) {
+		err = os.Remove(file)
+	}
+	return ignoreMissingFile(err)
 }
 
 func ignoreMissingFile(err error) error {
