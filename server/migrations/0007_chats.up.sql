@@ -9,6 +9,7 @@ CREATE TABLE chats (
 
 CREATE INDEX chats_user_idx ON chats (user_id, updated_at, id);
 CREATE INDEX chats_scan_id_idx ON chats (scan_id) WHERE scan_id IS NOT NULL;
+CREATE INDEX chats_empty_idx ON chats (updated_at) WHERE message_count = 0;
 
 CREATE TABLE messages (
     id uuid PRIMARY KEY,

@@ -116,7 +116,12 @@ func (a *Application) buildServices(settings config.Server, adapters Adapters) *
 }
 
 func (a *Application) scheduleMaintenance() {
-	const recoveryInterval, cleanupInterval = 10 * time.Second, 15 * time.Minute
+	const (
+		recoveryInterval = 10 * time.Second
+		cleanupInterval  = 15 * time.Minute
+		// volumeScanInterval is long, because the task lists every file of the media volume.
+		volumeScanInterval = 6 * time.Hour
+	)
 	s := a.Services
 	a.queue.Schedule("enqueue_undelivered_notifications", recoveryInterval, s.Notifications.EnqueueUndelivered)
 	a.queue.Schedule("close_revoked_streams", recoveryInterval, s.Notifications.CloseRevokedStreams)
@@ -125,4 +130,6 @@ func (a *Application) scheduleMaintenance() {
 	a.queue.Schedule("delete_expired_credentials", cleanupInterval, s.Accounts.DeleteExpired)
 	a.queue.Schedule("delete_unused_media", cleanupInterval, s.Media.DeleteUnused)
 	a.queue.Schedule("delete_unused_quotes", cleanupInterval, s.Quotes.DeleteUnused)
+	a.queue.Schedule("delete_empty_chats", cleanupInterval, s.Chats.DeleteEmpty)
+	a.queue.Schedule("delete_orphaned_files", volumeScanInterval, s.Media.DeleteOrphanedFiles)
 }

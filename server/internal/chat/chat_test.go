@@ -5,6 +5,7 @@ import (
 	"path/filepath"
 	"sync"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -200,4 +201,26 @@ func TestDeleteAccount_RemovesScansChatsAndImages(t *testing.T) {
 		"SELECT (SELECT count(*) FROM media) + (SELECT count(*) FROM cargo_scans) + (SELECT count(*) FROM messages)").Scan(&rowCount))
 	assert.Zero(t, rowCount)
 	assert.NoDirExists(t, filepath.Join(c.server.Settings.Media.Directory, c.client.User.ID.String()))
+}
+
+func TestCreateChat_LimitsNewChatsPerUser(t *testing.T) {
+	t.Parallel()
+	chat := startConversation(t, testserver.WithSetting("MESSAGES_PER_USER_PER_HOUR", "1"))
+
+	chat.client.Post("/chats", api.ChatInput{}).RequireProblem(http.StatusTooManyRequests, api.ErrorCodeMessageRateLimited)
+}
+
+func TestDeleteEmpty_RemovesOnlyOldChatsWithoutAMessage(t *testing.T) {
+	t.Parallel()
+	empty := startConversation(t)
+	used := empty.createChat(api.ChatInput{})
+	used.sendMessage("Xin chào")
+	empty.server.Clock.Advance(25 * time.Hour)
+	recent := empty.createChat(api.ChatInput{})
+
+	require.NoError(t, empty.server.Services.Chats.DeleteEmpty(t.Context()))
+
+	empty.client.Get(empty.getPath()).RequireProblem(http.StatusNotFound, api.ErrorCodeNotFound)
+	empty.client.Get(used.getPath()).RequireSuccess()
+	empty.client.Get(recent.getPath()).RequireSuccess()
 }

@@ -19,6 +19,9 @@ SELECT ARRAY(
 )::text[] AS image_paths
 FROM deleted;
 
+-- name: DeleteEmptyChats :exec
+DELETE FROM chats WHERE message_count = 0 AND updated_at < @created_before;
+
 -- name: LockChat :one
 SELECT * FROM chats WHERE id = @id AND user_id = @user_id FOR NO KEY UPDATE;
 

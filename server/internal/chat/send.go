@@ -15,7 +15,6 @@ import (
 	"guixa/server/internal/generation"
 	"guixa/server/internal/postgres"
 	"guixa/server/internal/problem"
-	"guixa/server/internal/ratelimit"
 	"guixa/server/internal/sse"
 	"guixa/server/internal/text"
 )
@@ -81,7 +80,7 @@ func (s *Service) claimExchange(ctx context.Context, queries *chatdb.Queries, ch
 	if result.reply, err = queries.GetReply(ctx, input.ID); err != nil || result.reply.Status != api.MessageStatusFailed {
 		return result, err
 	}
-	if err := s.countAttempt(ctx, chat.UserID); err != nil {
+	if err := s.countAttempt(ctx, "messages", chat.UserID); err != nil {
 		return result, err
 	}
 	result.isClaimed = true
@@ -95,7 +94,7 @@ func (s *Service) insertExchange(ctx context.Context, queries *chatdb.Queries, c
 	if input.Text == "" && len(input.ImagePaths) == 0 {
 		return result, problem.InvalidField("text", api.FieldErrorCodeRequired)
 	}
-	if err := s.countAttempt(ctx, chat.UserID); err != nil {
+	if err := s.countAttempt(ctx, "messages", chat.UserID); err != nil {
 		return result, err
 	}
 
@@ -133,11 +132,6 @@ func attachImages(ctx context.Context, queries *chatdb.Queries, userID uuid.UUID
 		return problem.InvalidField("image_paths", api.FieldErrorCodeInvalid)
 	}
 	return err
-}
-
-func (s *Service) countAttempt(ctx context.Context, userID uuid.UUID) error {
-	limit := ratelimit.Limit{Name: "messages", PerHour: s.deps.Config.MessagesPerUser, Code: api.ErrorCodeMessageRateLimited}
-	return s.deps.Limiter.CountAttempt(ctx, limit, userID.String())
 }
 
 func newMessageConflictError(id uuid.UUID) error {

@@ -27,8 +27,12 @@ import (
 	"guixa/server/internal/scan"
 )
 
+// emptyRetention is how long a chat may wait for its first message.
+const emptyRetention = 24 * time.Hour
+
 // Config holds the settings of chats.
 type Config struct {
+	// MessagesPerUser also limits new chats, which are counted separately.
 	MessagesPerUser int `env:"MESSAGES_PER_USER_PER_HOUR" envDefault:"120"`
 	// ContextCharacters bounds the history that the model receives. The default suits a context of 4,096 tokens.
 	ContextCharacters int `env:"CHAT_CONTEXT_CHARACTERS" envDefault:"6000"`
@@ -61,6 +65,9 @@ func NewService(deps Dependencies) *Service {
 
 // Create starts a chat, or returns the one that already has input's id.
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, input api.ChatInput) (api.Chat, error) {
+	if err := s.countAttempt(ctx, "chats", userID); err != nil {
+		return api.Chat{}, err
+	}
 	if input.ID == uuid.Nil {
 		input.ID = uuid.New()
 	}
@@ -152,6 +159,19 @@ func (s *Service) FailInterrupted(ctx context.Context) error {
 		return fmt.Errorf("fail interrupted replies: %w", err)
 	}
 	return nil
+}
+
+// DeleteEmpty removes old chats that never got a message, and that List therefore never showed.
+func (s *Service) DeleteEmpty(ctx context.Context) error {
+	if err := s.queries.DeleteEmptyChats(ctx, s.deps.Now().Add(-emptyRetention)); err != nil {
+		return fmt.Errorf("delete empty chats: %w", err)
+	}
+	return nil
+}
+
+func (s *Service) countAttempt(ctx context.Context, limitName string, userID uuid.UUID) error {
+	limit := ratelimit.Limit{Name: limitName, PerHour: s.deps.Config.MessagesPerUser, Code: api.ErrorCodeMessageRateLimited}
+	return s.deps.Limiter.CountAttempt(ctx, limit, userID.String())
 }
 
 func wrapChatError(err error, operation string, id uuid.UUID) error {
