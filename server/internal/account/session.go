@@ -21,6 +21,8 @@ const (
 	sessionIdleTimeout = 90 * 24 * time.Hour
 	// sessionRenewalInterval limits a session in use to one write a day.
 	sessionRenewalInterval = 24 * time.Hour
+	// authenticationTimeout ends a request early when PostgreSQL hangs. Uploads and streams have no other deadline.
+	authenticationTimeout = 10 * time.Second
 )
 
 var (
@@ -43,6 +45,8 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	if err != nil {
 		return Principal{}, errUnauthenticated
 	}
+	ctx, cancel := context.WithTimeout(ctx, authenticationTimeout)
+	defer cancel()
 	session, err := s.queries.GetSession(ctx, sessionID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Principal{}, errUnauthenticated

@@ -125,9 +125,16 @@ func (q *Queue) repeatTask(ctx context.Context, task periodicTask) {
 		case <-ctx.Done():
 			return
 		case <-ticker.C:
-			if err := task.run(ctx); err != nil && ctx.Err() == nil {
+			if err := task.runWithTimeout(ctx); err != nil && ctx.Err() == nil {
 				q.logger.ErrorContext(ctx, "task failed", "task", task.name, "error", err)
 			}
 		}
 	}
+}
+
+// runWithTimeout keeps one hung connection from blocking every later run.
+func (t periodicTask) runWithTimeout(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, max(t.interval, TaskTimeout))
+	defer cancel()
+	return t.run(ctx)
 }

@@ -19,6 +19,8 @@ func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.
 	}
 	config.MaxConns = poolSize
 	config.ConnConfig.ConnectTimeout = connectTimeout
+	// After a failover, an idle connection to the old host is replaced instead of awaited.
+	config.PingTimeout = connectTimeout
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
