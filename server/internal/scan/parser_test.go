@@ -1,7 +1,9 @@
 package scan
 
 import (
+	"bytes"
 	"encoding/json"
+	"flag"
 	"io"
 	"strings"
 	"testing"
@@ -9,6 +11,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"pgregory.net/rapid"
 
 	"guixa/server/internal/api"
 	"guixa/server/internal/problem"
@@ -40,6 +43,43 @@ func TestParseItems_ReadsOneByteAtATime(t *testing.T) {
 
 	require.NoError(t, err)
 	assert.Equal(t, []string{`Trà "sen" }]`, "Áo dài"}, actual)
+}
+
+func drawItem(t *rapid.T) answerItem {
+	// The characters that end a JSON value or need an escape, and ones of two to four bytes.
+	fragment := rapid.StringOf(rapid.RuneFrom([]rune("{}[],:\"\\\n aáệ花📦")))
+	return answerItem{
+		Name: "Trà" + fragment.Draw(t, "name"), Note: fragment.Draw(t, "note"), ItemKind: fragment.Draw(t, "item_kind"),
+		Category: api.CategoryFood, Verdict: api.VerdictAllowed, Quantity: rapid.IntRange(0, 1000).Draw(t, "quantity"),
+	}
+}
+
+// drawChunks returns a reader that splits content at random bytes.
+func drawChunks(t *rapid.T, content []byte) io.Reader {
+	var chunks []io.Reader
+	for len(content) > 0 {
+		length := rapid.IntRange(1, len(content)).Draw(t, "chunk_length")
+		chunks, content = append(chunks, bytes.NewReader(content[:length])), content[length:]
+	}
+	return io.MultiReader(chunks...)
+}
+
+func TestParseItems_YieldsTheSameItemsForAnyChunking(t *testing.T) {
+	require.NoError(t, flag.Set("rapid.seed", "1"))
+	rapid.Check(t, func(t *rapid.T) {
+		expected := rapid.SliceOfN(rapid.Custom(drawItem), 1, maxItemCount).Draw(t, "items")
+		indent := rapid.SampledFrom([]string{"", " ", "\t"}).Draw(t, "indent")
+		answer, err := json.MarshalIndent(map[string][]answerItem{"items": expected}, "", indent)
+		require.NoError(t, err)
+
+		var actual []answerItem
+		for item, err := range parseItems(drawChunks(t, answer)) {
+			require.NoError(t, err)
+			actual = append(actual, answerItem(item))
+		}
+
+		require.Equal(t, expected, actual)
+	})
 }
 
 func TestParseItems_RejectsEveryTruncation(t *testing.T) {
