@@ -1,8 +1,21 @@
-import { cleanText, countCharacters, foldAccents, removeWhitespace } from '@/domain/text';
+import {
+  capitalizeFirstWord,
+  cleanText,
+  countCharacters,
+  foldAccents,
+  removeWhitespace,
+} from '@/domain/text';
 import { getSiteName } from '@/domain/webUrl';
 
 test('cleanText normalises a pasted name', () => {
   expect(cleanText('\uFEFF Đặng\u00A0 Mỹ\u200B Duyên\n'.normalize('NFD'))).toBe('Đặng Mỹ Duyên');
+});
+
+test.each([
+  ['áo len LV', 'Áo len LV'],
+  ['iPhone cũ', 'iPhone cũ'],
+])('capitalizeFirstWord turns %j into %j', (text, expected) => {
+  expect(capitalizeFirstWord(text)).toBe(expected);
 });
 
 test('removeWhitespace joins a pasted code', () => {

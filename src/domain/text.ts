@@ -26,3 +26,11 @@ export function foldAccents(text: string): string {
 export function countCharacters(text: string): number {
   return Array.from(text.normalize('NFC')).length;
 }
+
+/** Capitalises typed text for a title. A first word with capitals of its own (iPhone) stays. */
+export function capitalizeFirstWord(text: string): string {
+  const [firstWord = ''] = text.split(' ');
+  return firstWord === firstWord.toLowerCase()
+    ? text.charAt(0).toUpperCase() + text.slice(1)
+    : text;
+}

@@ -90,9 +90,9 @@ Feature: Scan cargo
   Scenario: Typed items get verdicts, and an unknown one is restricted
     When I open "/scan?destination=JP"
     And I type the items "sac du phong, áo len, zxqw"
-    Then the item "sac du phong" is "Bị cấm"
-    And the item "áo len" is "Được gửi"
-    And the item "zxqw" is "Hạn chế"
+    Then the item "Sac du phong" is "Bị cấm"
+    And the item "Áo len" is "Được gửi"
+    And the item "Zxqw" is "Hạn chế"
     And I see "Có 1 món bị cấm gửi đi Nhật Bản"
 
   Scenario: A suggestion completes the item being typed, and the quote receives the list

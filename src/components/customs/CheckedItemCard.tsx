@@ -11,6 +11,7 @@ import { RowContent } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { formatDate } from '@/domain/formatDate';
+import { capitalizeFirstWord } from '@/domain/text';
 import { getSiteName } from '@/domain/webUrl';
 import { useLanguage } from '@/i18n/useLanguage';
 
@@ -21,10 +22,10 @@ export function CheckedItemCard({ item }: { item: CheckedItem }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const category = t(`category.${item.category}`);
+  const { quantity = 1, rule_updated_at: updatedAt } = item;
   const ruleDetails = [
     item.source_url ? item.authority : t('rule.unverified'),
-    item.rule_updated_at &&
-      t('rule.updatedAt', { date: formatDate(item.rule_updated_at, language) }),
+    updatedAt && t('rule.updatedAt', { date: formatDate(updatedAt, language) }),
   ].filter(Boolean);
 
   return (
@@ -32,18 +33,26 @@ export function CheckedItemCard({ item }: { item: CheckedItem }) {
       <View accessible>
         <RowContent
           leading={<IconTile icon={categoryIcons[item.category]} />}
-          title={item.name}
-          subtitle={item.quantity ? `${category} · ×${item.quantity}` : category}
+          title={capitalizeFirstWord(item.name)}
+          subtitle={quantity > 1 ? `${category} · ×${quantity}` : category}
           trailing={<VerdictChip verdict={item.verdict} />}
         />
       </View>
       {item.note ? <Text variant="caption">{item.note}</Text> : null}
       <View>
-        {ruleDetails.length > 0 && (
-          <Text variant="badge" weight="regular" color="textMuted">
-            {ruleDetails.join(' · ')}
-          </Text>
-        )}
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          {ruleDetails.map((detail) => (
+            <Text
+              key={detail}
+              variant="badge"
+              weight="regular"
+              color="textMuted"
+              className="shrink"
+            >
+              {detail}
+            </Text>
+          ))}
+        </View>
         {item.source_url ? <SourceLink url={item.source_url} /> : null}
       </View>
     </Card>
