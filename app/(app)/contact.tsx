@@ -23,7 +23,7 @@ export default function ContactScreen() {
   return (
     <Screen title={t('title')} onBack={router.back}>
       <IntroHero
-        title={orderCode ? t('orderIntroTitle', { orderCode }) : t('introTitle')}
+        title={orderCode ?? t('introTitle')}
         message={t(orderCode ? 'orderIntroMessage' : 'introMessage')}
       />
       <ContactCard

@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { IconComponent } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/device/services';
 
@@ -33,7 +32,6 @@ export function ContactCard({ channel, icon, text, url, variant }: ContactCardPr
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon={icon} tone="primary" />
         <View className="flex-1">
           <Text variant="caption" color="textMuted">
             {t(`${channel}.label`)}
@@ -45,7 +43,7 @@ export function ContactCard({ channel, icon, text, url, variant }: ContactCardPr
         <IconButton icon={Copy} label={t(`${channel}.copy`)} onPress={() => copyText(text)} />
       </View>
       {isUnavailable && <Banner tone="danger" message={t(`${channel}.unavailable`)} />}
-      <Button variant={variant} label={t(`${channel}.action`)} onPress={openContact} />
+      <Button variant={variant} icon={icon} label={t(`${channel}.action`)} onPress={openContact} />
     </Card>
   );
 }

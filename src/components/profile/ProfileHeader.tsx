@@ -31,7 +31,7 @@ export function ProfileHeader({ user, onEdit }: { user: User; onEdit: () => void
           </Text>
         </View>
         <View className="flex-1">
-          <Text variant="heading" color="onFill" numberOfLines={2}>
+          <Text variant="heading" color="onFill">
             {user.full_name}
           </Text>
           <Text variant="caption" color="heroTextMuted" numberOfLines={2}>

@@ -5,7 +5,6 @@ export const contact: Translation<typeof source> = {
   title: 'Contact consultant',
   introTitle: 'Need a hand?',
   introMessage: 'Ask a consultant about unusual goods, prices or an order on its way.',
-  orderIntroTitle: 'Order {{orderCode}}',
   orderIntroMessage: 'Mention this code when you call. An e-mail has it in the subject.',
   subject: 'Gửi Xa: a question',
   orderSubject: 'Gửi Xa: about order {{orderCode}}',

@@ -39,7 +39,7 @@ export const profile: Translation<typeof source> = {
   },
   verification: {
     title: 'Verify your e-mail',
-    message: 'Your e-mail is not verified yet. You can do this later.',
+    message: 'Verify your e-mail, now or later.',
     action: 'Enter code',
     done: 'E-mail verified',
   },

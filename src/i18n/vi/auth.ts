@@ -17,7 +17,7 @@ export const auth = {
   },
   signUp: {
     title: 'Đăng ký',
-    introTitle: 'Gửi hàng đi xa, dễ như gửi gần',
+    introTitle: 'Gửi xa dễ như gửi gần',
     introMessage: 'Biết món nào gửi được, so ba mức cước và theo dõi từng chặng.',
     submit: 'Tạo tài khoản',
     hasAccount: 'Đã có tài khoản?',
@@ -47,7 +47,7 @@ export const auth = {
   },
   newPassword: {
     title: 'Đặt mật khẩu mới',
-    introTitle: 'Giữ tài khoản an toàn',
+    introTitle: 'Bảo vệ tài khoản',
     resetMessage: 'Mã đúng rồi. Hãy đặt mật khẩu mới cho lần đăng nhập sau.',
     revokedMessage:
       'Mật khẩu cũ được đặt khi e-mail chưa xác nhận nên không còn dùng được. Hãy đặt mật khẩu mới.',

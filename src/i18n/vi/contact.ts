@@ -2,7 +2,6 @@ export const contact = {
   title: 'Liên hệ tư vấn viên',
   introTitle: 'Bạn cần hỗ trợ?',
   introMessage: 'Hỏi tư vấn viên về hàng khó gửi, giá cước hay đơn đang đi.',
-  orderIntroTitle: 'Đơn {{orderCode}}',
   orderIntroMessage: 'Hãy đọc mã đơn này khi gọi. E-mail đã ghi sẵn mã ở tiêu đề.',
   subject: 'Gửi Xa: cần tư vấn',
   orderSubject: 'Gửi Xa: hỏi về đơn {{orderCode}}',

@@ -36,13 +36,13 @@ export const profile = {
   },
   verification: {
     title: 'Xác nhận e-mail',
-    message: 'E-mail của bạn chưa được xác nhận. Bạn có thể làm sau.',
+    message: 'Hãy xác nhận e-mail, bây giờ hoặc lúc khác.',
     action: 'Nhập mã',
     done: 'Đã xác nhận e-mail',
   },
   email: {
     title: 'Đổi e-mail',
-    introTitle: 'Chuyển sang e-mail khác',
+    introTitle: 'Dùng e-mail khác',
     introMessage: 'Gửi Xa gửi mã 6 số vào e-mail mới. Đơn hàng và địa chỉ của bạn vẫn giữ nguyên.',
     label: 'E-mail mới',
     saved: 'Đã đổi e-mail',

@@ -1,0 +1,109 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createAccount,
+  createAccountWithoutProfile,
+  getMailedCode,
+  SENDER_ADDRESS,
+} from '../../tests/support/api';
+import { describeScreens, type ScreenContext } from '../support/describeScreens';
+import { setAirplaneMode } from '../support/fixtures';
+
+const LONG_PROFILE = {
+  full_name: 'Công Tằng Tôn Nữ Nguyễn Thị Phương Quỳnh',
+  company: 'Công ty TNHH Thương mại Xuất nhập khẩu Mây Tre Đan Hội An',
+  default_address: { ...SENDER_ADDRESS, line: '128/45/7 Nguyễn Thị Minh Khai, phường Hải Châu' },
+};
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+async function openCodeScreen({ openApp, t }: ScreenContext) {
+  const { email } = (await createAccountWithoutProfile()).user;
+  const page = await openApp({ url: '/request-code' });
+  await getField(page, t('auth:email')).fill(email);
+  await getButton(page, t('auth:requestCode.submit')).click();
+  const codeField = getField(page, t('auth:code.label'));
+  await codeField.waitFor();
+  return { page, codeField, email };
+}
+
+/** Opens `url` as a new account, and waits for the button that `buttonName` names. */
+async function openSignedIn({ openApp }: ScreenContext, url: string, buttonName: string) {
+  const page = await openApp({ session: await createAccount(LONG_PROFILE), url });
+  await getButton(page, buttonName).waitFor();
+  return page;
+}
+
+async function openProfileSheet(context: ScreenContext, buttonName: string) {
+  const page = await openSignedIn(context, '/profile', buttonName);
+  await getButton(page, buttonName).click();
+  await page.getByRole('dialog').waitFor();
+  return page;
+}
+
+describeScreens('auth', {
+  async 'sign in'({ openApp, t }) {
+    const page = await openApp();
+    await getField(page, t('auth:email')).fill('lan.nguyen@example.com');
+    return page;
+  },
+  async 'sign in offline'({ openApp, t }) {
+    const page = await openApp();
+    await getField(page, t('auth:email')).waitFor();
+    await setAirplaneMode(page, true);
+    await page.getByText(t('offline.title')).waitFor();
+    return page;
+  },
+  async 'sign up errors'({ openApp, t }) {
+    const page = await openApp({ url: '/sign-up' });
+    await getField(page, t('auth:email')).fill('lan.nguyen@example');
+    await getField(page, t('auth:password')).fill('1234');
+    await getButton(page, t('auth:signUp.submit')).click();
+    await page.getByText(t('errors:invalid_email')).waitFor();
+    return page;
+  },
+  async 'forgot password'({ openApp, t }) {
+    const page = await openApp({ url: '/request-code?purpose=resetPassword' });
+    await getButton(page, t('auth:requestCode.submit')).waitFor();
+    return page;
+  },
+  async 'wrong code'(context) {
+    const { page, codeField } = await openCodeScreen(context);
+    await codeField.fill('482913');
+    await page.getByText(context.t('errors:invalid_code')).waitFor();
+    return page;
+  },
+  async 'new password'(context) {
+    const { page, codeField, email } = await openCodeScreen(context);
+    await codeField.fill((await getMailedCode(email)) ?? '');
+    await getButton(page, context.t('auth:newPassword.skip')).waitFor();
+    return page;
+  },
+  async 'profile setup'({ openApp, t }) {
+    const page = await openApp({ session: await createAccountWithoutProfile() });
+    await getButton(page, t('profile:setup.submit')).waitFor();
+    return page;
+  },
+});
+
+describeScreens('profile', {
+  overview: (context) => openSignedIn(context, '/profile', context.t('profile:edit.title')),
+  async settings(context) {
+    const buttonName = context.t('profile:deletion.action');
+    const page = await openSignedIn(context, '/profile', buttonName);
+    await getButton(page, buttonName).evaluate((button) => button.scrollIntoView());
+    return page;
+  },
+  'verify e-mail': (context) => openProfileSheet(context, context.t('profile:verification.action')),
+  'sign out': (context) => openProfileSheet(context, context.t('profile:signOut.action')),
+  'delete account': (context) => openProfileSheet(context, context.t('profile:deletion.action')),
+  edit: (context) => openSignedIn(context, '/profile/edit', context.t('actions.save')),
+  'change e-mail': (context) =>
+    openSignedIn(context, '/profile/email', context.t('auth:requestCode.submit')),
+  'change password': (context) =>
+    openSignedIn(context, '/profile/password', context.t('auth:newPassword.submit')),
+  licences: (context) => openSignedIn(context, '/profile/licences', context.t('actions.back')),
+  contact: (context) =>
+    openSignedIn(context, '/contact?order_code=UC-270108-0042', context.t('contact:phone.action')),
+});
