@@ -22,7 +22,7 @@ export function IntroHero({ title, message, mood }: IntroHeroProps) {
           {message}
         </Text>
       </View>
-      <Mascot mood={mood} size={84} />
+      <Mascot mood={mood} size={72} />
     </Hero>
   );
 }
