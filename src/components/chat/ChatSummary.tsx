@@ -21,8 +21,8 @@ export function ChatSummary({ chat }: { chat: ListedChat }) {
         tone={chat.scan_id ? 'success' : 'primary'}
       />
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text weight="semibold" numberOfLines={1} className="flex-1">
+        <View className="flex-row items-baseline gap-2">
+          <Text weight="semibold" numberOfLines={2} className="flex-1">
             {chat.title || t('untitled')}
           </Text>
           <Text variant="caption" color="textMuted">
@@ -33,7 +33,7 @@ export function ChatSummary({ chat }: { chat: ListedChat }) {
           <Text
             variant="caption"
             color={chat.hasUnsentMessage ? 'danger' : 'textMuted'}
-            numberOfLines={2}
+            numberOfLines={1}
           >
             {preview}
           </Text>

@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Package from 'lucide-react-native/icons/package';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { CargoScan } from '@/api/generated';
 import { ScanRow } from '@/components/scan/ScanRow';
@@ -15,6 +15,9 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
 import { useLanguage } from '@/i18n/useLanguage';
+
+/** In a shorter window the large mascot would push the suggestions out of view. */
+const FULL_LAYOUT_MIN_HEIGHT = 760;
 
 const SUGGESTIONS = {
   customs: { icon: ShieldCheck, tone: 'success' },
@@ -37,6 +40,7 @@ interface ChatWelcomeProps {
 export function ChatWelcome({ scan, onAsk }: ChatWelcomeProps) {
   const { t } = useTranslation('chat');
   const language = useLanguage();
+  const { height } = useWindowDimensions();
   const prohibitedItem = scan?.items.find(({ verdict }) => verdict === 'prohibited');
   const suggestionNames: SuggestionName[] = scan
     ? [prohibitedItem ? 'scanReason' : 'scanPapers', 'scanPacking', 'scanPrice']
@@ -50,7 +54,7 @@ export function ChatWelcome({ scan, onAsk }: ChatWelcomeProps) {
     <View className="grow gap-2">
       <View className="grow justify-center">
         <EmptyState
-          isCompact={scan !== undefined}
+          isCompact={scan !== undefined || height < FULL_LAYOUT_MIN_HEIGHT}
           title={t(scan ? 'welcome.scanTitle' : 'welcome.title')}
           message={t(scan ? 'welcome.scanMessage' : 'welcome.message')}
         />

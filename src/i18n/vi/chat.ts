@@ -24,7 +24,7 @@ export const chat = {
     customs: 'Gửi khô bò đi Úc được không?',
     price: '5 kg cà phê đi Mỹ hết bao nhiêu?',
     packing: 'Đóng gói nước mắm thế nào?',
-    scanReason: 'Vì sao {{item}} bị cấm gửi đi {{country}}?',
+    scanReason: 'Vì sao “{{item}}” bị cấm gửi đi {{country}}?',
     scanPapers: 'Gửi đi {{country}} cần giấy tờ gì?',
     scanPacking: 'Các món này đóng gói thế nào?',
     scanPrice: 'Cước đi {{country}} khoảng bao nhiêu?',
