@@ -218,6 +218,23 @@ describe('a streamed reply', () => {
   });
 });
 
+test('reaching the oldest loaded message loads the next page', async () => {
+  const respondByDefault = stub.respond;
+  stub.respond = (response, request) => {
+    if (!request.url?.includes('/messages')) return respondByDefault(response, request);
+    const page = request.url.includes('cursor=older')
+      ? { items: createExchange({ text: 'Trang trước' }) }
+      : { items: storedMessages, next_cursor: 'older' };
+    sendJson(response, 200, page);
+  };
+  renderChat(createExchange());
+  await screen.findByText('Câu trả lời cũ');
+
+  fireEvent(screen.getByTestId('chat-feed'), 'endReached');
+
+  expect(await screen.findByText('Trang trước')).toBeOnTheScreen();
+});
+
 describe('the Markdown of a reply', () => {
   test('opens an https link', async () => {
     const { system } = renderChat(createExchange({ text: '[Nguồn](https://example.com/a)' }));

@@ -85,7 +85,7 @@ function Table({ table }: { table: Tokens.Table }) {
             className={`flex-row ${rowIndex === 0 ? 'bg-surface-muted' : 'border-t border-border'}`}
           >
             {cells.map((cell, columnIndex) => (
-              <View key={columnIndex} className="w-28 grow px-2.5 py-2">
+              <View key={columnIndex} className="w-[94px] grow p-2">
                 <MarkdownText
                   tokens={cell.tokens}
                   variant="caption"
