@@ -20,13 +20,13 @@ export interface ScreenContext {
 /** Brings the app into one state, waits until that state is visible, and returns the page. */
 type OpenState = (context: ScreenContext) => Promise<Page>;
 
-const VIEWPORTS = { 390: { width: 390, height: 844 }, 320: { width: 320, height: 568 } };
-const COLOR_SCHEMES = ['light', 'dark'] as const;
+const REGULAR_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 const LARGE_FONT_SCALE = 1.6;
 
 /** A screenshot has no condition to wait on for the end of a JavaScript animation. */
-const ENTER_ANIMATION_MS = 600;
-const RELAYOUT_MS = 350;
+const ANIMATION_MS = 800;
+const REPAINT_MS = 250;
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
@@ -51,23 +51,22 @@ function scaleFonts(scale: number): void {
 }
 
 async function captureVariants(page: Page, directory: string, fileName: string): Promise<void> {
-  async function captureVariant(variant: string): Promise<void> {
-    await page.waitForTimeout(RELAYOUT_MS);
+  async function captureVariant(variant: string, delayMs: number): Promise<void> {
+    await page.waitForTimeout(delayMs);
     await page.screenshot({ path: path.join(`${directory}-${variant}`, fileName) });
   }
 
-  for (const [width, viewport] of Object.entries(VIEWPORTS).reverse()) {
-    await page.setViewportSize(viewport);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await captureVariant(`${colorScheme}-${width}`);
-    }
-  }
-  await page.setViewportSize(VIEWPORTS[390]);
+  await captureVariant('light-390', ANIMATION_MS);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureVariant('dark-390', REPAINT_MS);
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await captureVariant('dark-320', ANIMATION_MS);
   await page.emulateMedia({ colorScheme: 'light' });
-  await page.waitForTimeout(RELAYOUT_MS);
+  await captureVariant('light-320', REPAINT_MS);
+  await page.setViewportSize(REGULAR_VIEWPORT);
+  await page.waitForTimeout(REPAINT_MS);
   await page.evaluate(scaleFonts, LARGE_FONT_SCALE);
-  await captureVariant('large-text');
+  await captureVariant('large-text', ANIMATION_MS);
 }
 
 /**
@@ -86,7 +85,6 @@ export function describeScreens(area: string, states: Record<string, OpenState>)
             openApp: (options) => openApp({ language, ...options }),
             t: i18n.getFixedT<['common', ...Namespace[]]>(language, ['common']),
           });
-          await page.waitForTimeout(ENTER_ANIMATION_MS);
           await captureVariants(page, directory, `${stateName}.png`);
           if (language === 'vi') expect(await listSeriousViolations(page)).toEqual([]);
         });
