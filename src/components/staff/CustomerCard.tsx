@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useServices } from '@/device/services';
+import { formatPhone } from '@/domain/formatPhone';
 
 /** The account's contact, or the order's sender while the account's is unknown or incomplete. */
 export function CustomerCard({ order }: { order: Order }) {
@@ -29,29 +30,34 @@ export function CustomerCard({ order }: { order: Order }) {
   }
 
   return (
-    <Card className="flex-row items-center gap-2">
-      <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
-          {customer?.full_name || order.sender.contact_name}
-        </Text>
-        {[customer?.company, phone, customer?.email].filter(Boolean).map((line) => (
-          <Text key={line} variant="caption" color="textMuted" selectable>
-            {line}
+    <Card className="gap-1">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {customer?.full_name || order.sender.contact_name}
           </Text>
-        ))}
-      </View>
-      <IconButton
-        icon={Phone}
-        label={t('customer.call')}
-        onPress={() => void openContactUrl(`tel:${phone}`)}
-      />
-      {customer && (
+          <Text variant="caption" selectable>
+            {formatPhone(phone)}
+          </Text>
+        </View>
         <IconButton
-          icon={Mail}
-          label={t('customer.email')}
-          onPress={() => void composeEmail(customer.email)}
+          icon={Phone}
+          label={t('customer.call')}
+          onPress={() => void openContactUrl(`tel:${phone}`)}
         />
-      )}
+        {customer && (
+          <IconButton
+            icon={Mail}
+            label={t('customer.email')}
+            onPress={() => void composeEmail(customer.email)}
+          />
+        )}
+      </View>
+      {[customer?.company, customer?.email].filter(Boolean).map((line) => (
+        <Text key={line} variant="caption" color="textMuted" selectable>
+          {line}
+        </Text>
+      ))}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -41,6 +42,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   children,
   ...headerProps
 }: EditorScreenProps<Input, Output>) {
+  const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const removal = useMutation({ mutationFn: deletion?.onConfirm });
@@ -86,7 +88,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
           onConfirm={() => removal.mutate()}
           title={deletion.title}
           message={deletion.message}
-          confirmLabel={deletion.label}
+          confirmLabel={t('actions.delete')}
           isLoading={removal.isPending}
           error={removal.error}
         />

@@ -55,7 +55,7 @@ export function OrderCancellation({ order, getDraftNote, onCancelled }: OrderCan
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         onConfirm={submit}
-        title={t('orders:cancel.title', { code: order.code })}
+        title={t('orders:cancel.title')}
         message={t('cancel.message')}
         confirmLabel={t('orders:cancel.confirm')}
         cancelLabel={t('orders:cancel.keep')}

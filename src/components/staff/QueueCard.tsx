@@ -14,8 +14,10 @@ import { formatListTime } from '@/domain/formatDate';
 import { formatVnd, formatWeightKg } from '@/domain/formatNumber';
 import { getStatusTime, isAwaitingPickup } from '@/domain/orderTimeline';
 import { calculateWaitingTime } from '@/domain/queue';
-import { countVerdict, VERDICTS_BY_STRICTNESS } from '@/domain/verdicts';
+import { countVerdict } from '@/domain/verdicts';
 import { useLanguage } from '@/i18n/useLanguage';
+
+const FLAGGED_VERDICTS = ['prohibited', 'restricted'] as const;
 
 interface QueueCardProps {
   order: Order;
@@ -24,7 +26,7 @@ interface QueueCardProps {
 }
 
 export const QueueCard = memo(function QueueCard({ order, nowMs, onOpen }: QueueCardProps) {
-  const { t } = useTranslation(['common', 'scan']);
+  const { t } = useTranslation(['common', 'staff']);
   const language = useLanguage();
   const summary = [
     t(`mode.${order.mode}`),
@@ -58,9 +60,9 @@ export const QueueCard = memo(function QueueCard({ order, nowMs, onOpen }: Queue
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         <OrderStatusChip status={order.status} />
-        {VERDICTS_BY_STRICTNESS.map((verdict) => {
+        {FLAGGED_VERDICTS.map((verdict) => {
           const count = countVerdict(order.flagged_items, verdict);
-          const label = t(`scan:verdictCount.${verdict}`, { count });
+          const label = t(`staff:queue.flag.${verdict}`, { count });
           return count > 0 && <VerdictChip key={verdict} verdict={verdict} label={label} />;
         })}
       </View>

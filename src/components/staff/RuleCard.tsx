@@ -1,4 +1,6 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { categoryIcons } from '@/components/customs/categoryIcons';
 import { VerdictChip } from '@/components/customs/VerdictChip';
@@ -27,15 +29,26 @@ export function RuleCard({ entry: { subject, rule }, onOpen }: RuleCardProps) {
       <RowContent
         leading={<IconTile icon={categoryIcons[subject.category]} />}
         title={subject.name}
-        subtitle={rule && (site ?? t('common:rule.unverified'))}
+        subtitle={rule ? undefined : t('rules.missing')}
         trailing={
-          rule ? <VerdictChip verdict={rule.verdict} /> : <StatusChip label={t('rules.missing')} />
+          rule ? (
+            <VerdictChip verdict={rule.verdict} />
+          ) : (
+            <StatusChip icon={Plus} tone="primary" label={t('rules.create')} />
+          )
         }
       />
       <Text variant="caption" color={rule ? 'text' : 'textMuted'} numberOfLines={2}>
         {rule ? rule[`note_${language}`] : t('rules.missingNote')}
       </Text>
-      {rule && <LastEdit record={rule} />}
+      {rule && (
+        <View>
+          <Text variant="badge" weight="regular" color="textMuted" numberOfLines={1}>
+            {site ? `${t('common:rule.source')} ${site}` : t('common:rule.unverified')}
+          </Text>
+          <LastEdit record={rule} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -10,13 +10,15 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useStaffOrder } from '@/features/staff/staffOrders';
 
+/** The server's answers to a deleted order and to a malformed id. */
+const MISSING_ORDER_CODES = ['not_found', 'validation_failed'];
+
 export default function StaffOrderScreen() {
   const { t } = useTranslation(['staff', 'orders']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { order, error, refetch } = useStaffOrder(id);
   const retry = () => void refetch();
-  // The server answers 400 to a malformed id, and 404 once the sender's account is deleted.
-  const isMissing = error !== null && [400, 404].includes(toApiError(error).status ?? 0);
+  const isMissing = error !== null && MISSING_ORDER_CODES.includes(toApiError(error).code);
 
   if (order && !isMissing) {
     return (
