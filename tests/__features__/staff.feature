@@ -38,7 +38,7 @@ Feature: The consultants' area
     And I type "1.250.000" into "Giá chốt"
     And I type "Cân lại 2,4 kg" into "Ghi chú cho người gửi"
     And I press "Chuyển sang Đã chốt"
-    Then I see "Đã cập nhật đơn"
+    Then the save is confirmed
     And the sender's last event is "confirmed" at 1250000 with the note "Cân lại 2,4 kg"
 
   Scenario: Saving a tracking number alone keeps the status
@@ -46,7 +46,7 @@ Feature: The consultants' area
     When I manage the order
     And I type "JD0123" into "Mã vận đơn"
     And I press "Chỉ lưu, giữ nguyên trạng thái"
-    Then I see "Đã cập nhật đơn"
+    Then the save is confirmed
     And the sender's order has the tracking number "JD0123"
     And the sender's order is "picked_up"
 

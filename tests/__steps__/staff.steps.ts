@@ -173,6 +173,10 @@ const staffSteps: StepDefinitions = ({ given, when, then }) => {
     expect(app.services.system.openedUrls).toEqual([expectedUrl]);
   });
 
+  then('the save is confirmed', async () => {
+    expect(await screen.findByText(`Đã cập nhật đơn ${order.code}`)).toBeOnTheScreen();
+  });
+
   then('the photo is open', async () => {
     expect(await findButton('Đóng')).toBeOnTheScreen();
   });
