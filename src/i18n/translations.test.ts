@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import { zErrorCode, zFieldErrorCode } from '@/api/generated/zod.gen';
 import { en } from '@/i18n/en';
 import { translateError, translateFieldError } from '@/i18n/translateError';
@@ -17,6 +19,38 @@ function listPlaceholdersByKey(resource: object) {
     flattenResource(resource).map(([key, text]) => [key, new Set(text.match(/{{(?!count)\w+/g))]),
   );
 }
+
+function readAppSources(): string[] {
+  return ['app', 'src']
+    .flatMap((directory) =>
+      readdirSync(directory, { recursive: true }).map((file) => `${directory}/${file}`),
+    )
+    .filter((path) => /\.tsx?$/.test(path) && !/\.test\.|^src\/i18n\/(vi|en)\//.test(path))
+    .map((path) => readFileSync(path, 'utf8'));
+}
+
+/** A pattern for each literal that could be a key of `namespace`. `${…}` matches one segment. */
+function listKeyPatterns(source: string, namespace: string): RegExp[] {
+  const hasNamespace = namespace === 'common' || new RegExp(`['\`]${namespace}[':]`).test(source);
+  if (!hasNamespace) return [];
+  const literals = source.replace(/\$\{[^{}`]+\}/g, '*').match(/(?<=['`])[\w.:*]+(?=['`])/g) ?? [];
+  return literals
+    .filter((literal) => /\w/.test(literal))
+    .map((literal) => literal.replace(`${namespace}:`, '').replaceAll('.', '\\.'))
+    .map((literal) => new RegExp(`^${literal.replaceAll('*', '\\w+')}(_one|_other)?$`));
+}
+
+// The errors namespace is keyed by error code, and its type admits no other key.
+test.each(Object.entries(vi).filter(([namespace]) => namespace !== 'errors'))(
+  'every key of the %s namespace is used',
+  (namespace, resource) => {
+    const patterns = readAppSources().flatMap((source) => listKeyPatterns(source, namespace));
+    const unusedKeys = flattenResource(resource)
+      .map(([key]) => key)
+      .filter((key) => !patterns.some((pattern) => pattern.test(key)));
+    expect(unusedKeys).toEqual([]);
+  },
+);
 
 test('English has the same keys and placeholders as Vietnamese', () => {
   expect(listPlaceholdersByKey(en)).toEqual(listPlaceholdersByKey(vi));

@@ -20,7 +20,7 @@ Feature: Orders
   Scenario: Check 9: an order in transit has no Cancel
     Given I have an order in "in_transit"
     When I open the order
-    Then I see "Liên hệ tư vấn"
+    Then I see "Liên hệ tư vấn viên"
     And I do not see "Huỷ đơn"
 
   Scenario: A cancellation that comes too late leads to a consultant
@@ -28,7 +28,7 @@ Feature: Orders
     When I open the order
     And I press "Huỷ đơn"
     And I confirm the cancellation just after a consultant sets "picked_up"
-    Then I see "Đơn này không còn tự huỷ được. Hãy liên hệ tư vấn viên."
+    Then I see "Bạn không tự huỷ đơn này được nữa. Hãy liên hệ tư vấn viên."
     And the order's events are "submitted, reviewing, picked_up"
 
   Scenario: A higher confirmed price is explained

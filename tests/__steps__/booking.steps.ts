@@ -137,7 +137,7 @@ const bookingSteps: StepDefinitions = ({ given, when, then }) => {
   });
 
   when(/^I choose the destination "(.*)"$/, async (name: string) => {
-    await pressButton(/^(Gửi đến|Quốc gia): /);
+    await pressButton(/^(Nước nhận|Quốc gia): /);
     fireEvent.press(await screen.findByRole('radio', { name }));
   });
 

@@ -35,7 +35,7 @@ var statusNames = map[api.OrderStatus]Text{
 	api.OrderStatusInTransit: {"Đang vận chuyển", "In transit"},
 	api.OrderStatusCustoms:   {"Làm thủ tục hải quan", "In customs"},
 	api.OrderStatusDelivered: {"Đã giao", "Delivered"},
-	api.OrderStatusCancelled: {"Đã huỷ", "Cancelled"},
+	api.OrderStatusCancelled: {"Đã huỷ đơn", "Cancelled"},
 }
 
 // GetStatusName returns the name of status as a milestone.
@@ -45,10 +45,10 @@ func GetStatusName(status api.OrderStatus, lang api.Language) string {
 
 var statusDescriptions = map[api.OrderStatus]Text{
 	api.OrderStatusSubmitted: {"Đơn đang chờ tư vấn viên duyệt.", "The order is waiting for a consultant."},
-	api.OrderStatusReviewing: {"Tư vấn viên đang xem đơn.", "A consultant is reviewing the order."},
+	api.OrderStatusReviewing: {"Tư vấn viên đang duyệt đơn.", "A consultant is reviewing the order."},
 	api.OrderStatusConfirmed: {"Đơn đã chốt và đang chờ lấy hàng.", "The order is confirmed and waiting for pickup."},
-	api.OrderStatusPickedUp:  {"Bên vận chuyển đã nhận hàng.", "The carrier has the parcel."},
-	api.OrderStatusInTransit: {"Hàng đang trên đường đi.", "The parcel is on its way."},
+	api.OrderStatusPickedUp:  {"Hãng vận chuyển đã nhận hàng.", "The carrier has the parcel."},
+	api.OrderStatusInTransit: {"Hàng đang trên đường.", "The parcel is on its way."},
 	api.OrderStatusCustoms:   {"Hàng đang chờ thông quan.", "The parcel is waiting for customs clearance."},
 	api.OrderStatusDelivered: {"Hàng đã đến tay người nhận.", "The parcel has reached the receiver."},
 	api.OrderStatusCancelled: {"Đơn này đã bị huỷ.", "This order was cancelled."},

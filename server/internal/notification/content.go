@@ -26,7 +26,7 @@ var (
 	}
 	priceSubject = locale.Text{Vi: "Cập nhật giá", En: "Price update"}
 	priceBody    = locale.Text{Vi: "Giá đã chốt: %s.", En: "Confirmed price: %s."}
-	noteSubject  = locale.Text{Vi: "Lời nhắn từ tư vấn viên", En: "Note from your consultant"}
+	noteSubject  = locale.Text{Vi: "Ghi chú của tư vấn viên", En: "Note from your consultant"}
 )
 
 func describeNewOrder(order Order) describer {

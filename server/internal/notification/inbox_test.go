@@ -59,7 +59,7 @@ func TestOrderUpdate_NotifiesTheOwner(t *testing.T) {
 	}{
 		"status": {api.LanguageVi, api.OrderUpdate{Status: api.OrderStatusCustoms}, "Làm thủ tục hải quan", "Hàng đang chờ thông quan."},
 		"price":  {api.LanguageVi, api.OrderUpdate{ConfirmedVND: 1_250_000}, "Cập nhật giá", "Giá đã chốt: 1.250.000\u00a0₫."},
-		"note":   {api.LanguageVi, api.OrderUpdate{Note: "Giảm 10%s nhé"}, "Lời nhắn từ tư vấn viên", "Giảm 10%s nhé"},
+		"note":   {api.LanguageVi, api.OrderUpdate{Note: "Giảm 10%s nhé"}, "Ghi chú của tư vấn viên", "Giảm 10%s nhé"},
 		"all three in English": {
 			api.LanguageEn, api.OrderUpdate{Status: api.OrderStatusPickedUp, ConfirmedVND: 1_250_000, Note: "Repacked."},
 			"Picked up", "The carrier has the parcel. Confirmed price: 1,250,000\u00a0₫. Repacked.",

@@ -21,9 +21,9 @@ var vietnameseLabels = labels{
 	Packages:        "Số kiện",
 	Carrier:         "Hãng vận chuyển",
 	TrackingNumber:  "Mã vận đơn",
-	Footer:          "Cần hỏi thêm, bạn hãy liên hệ người gửi.",
+	Footer:          "Nếu cần hỏi thêm, hãy liên hệ người gửi.",
 	NotFoundTitle:   "Không tìm thấy đơn hàng",
-	NotFoundMessage: "Liên kết này chưa đúng hoặc đã bị thu hồi. Bạn hãy nhờ người gửi chia sẻ lại nhé.",
+	NotFoundMessage: "Liên kết này chưa đúng hoặc đã bị thu hồi. Hãy nhờ người gửi chia sẻ lại.",
 	expectedFormat:  "Dự kiến đến %s",
 	deliveredFormat: "Giao ngày %s",
 	dateLayout:      "2\u00a0thg\u00a01",
@@ -32,7 +32,7 @@ var vietnameseLabels = labels{
 
 var englishLabels = labels{
 	Title:           "Track your parcel",
-	Milestones:      "Progress",
+	Milestones:      "Timeline",
 	TimeZone:        "Vietnam time (GMT+7)",
 	Service:         "Service",
 	Packages:        "Packages",

@@ -87,7 +87,7 @@ func TestPage_HeadlinesTheDeliveryDates(t *testing.T) {
 		{api.OrderStatusInTransit, buildDateRange(11, 13), "Dự kiến đến 11–13 thg 1"},
 		{api.OrderStatusInTransit, buildDateRange(11, 11), "Dự kiến đến 11 thg 1"},
 		{api.OrderStatusInTransit, buildDateRange(30, 33), "Dự kiến đến 30 thg 1 – 2 thg 2"},
-		{api.OrderStatusReviewing, api.DateRange{}, "Tư vấn viên đang xem đơn."},
+		{api.OrderStatusReviewing, api.DateRange{}, "Tư vấn viên đang duyệt đơn."},
 		{api.OrderStatusDelivered, buildDateRange(11, 13), "Giao ngày 9 thg 1"},
 		{api.OrderStatusCancelled, buildDateRange(11, 13), "Đơn này đã bị huỷ."},
 	} {

@@ -37,16 +37,16 @@ export const booking: Translation<typeof source> = {
   },
   goods: {
     description: 'Goods description',
-    placeholder: 'For example: 2 sweaters, 1 kg roasted coffee',
+    placeholder: 'e.g. 2 sweaters, 1 kg roasted coffee',
     hint: 'Each item is checked against the rules of {{country}} as you type.',
     checkTitle: 'Customs check',
     checkFailed: 'The check did not run. A consultant reviews the goods after you book.',
   },
   scan: {
-    link: 'Link a scan',
+    link: 'Attach a scan',
     linkHint: 'Optional. The consultant sees the photo.',
-    linked: 'Linked scan',
-    unlink: 'Unlink scan',
+    linked: 'Attached scan',
+    unlink: 'Remove scan',
     empty: 'No scans for {{country}} yet',
     emptyHint: 'You can still book: a description is enough.',
   },
@@ -65,7 +65,7 @@ export const booking: Translation<typeof source> = {
     addLine: 'Add an item',
     addMissing_one: 'Add {{count}} described item',
     addMissing_other: 'Add {{count}} described items',
-    total: 'Declared value',
+    total: 'Total value',
   },
   edit: {
     address: 'Edit delivery address',
@@ -76,7 +76,7 @@ export const booking: Translation<typeof source> = {
   },
   review: {
     addressIsSaved: 'Will be saved for next time',
-    hasScan: 'A scan is linked',
+    hasScan: 'A scan is attached',
     declaration_one: 'Declaration: {{purpose}} · {{count}} item · {{value}}',
     declaration_other: 'Declaration: {{purpose}} · {{count}} items · {{value}}',
     address: 'Delivery address',
@@ -88,13 +88,13 @@ export const booking: Translation<typeof source> = {
     estimate: 'Estimate',
     newPriceTitle: 'The earlier quote is no longer valid',
     newPrice: 'The new price is {{price}} (it was {{previousPrice}}). Check it and confirm again.',
-    samePrice: 'The new price is still {{price}}. Please confirm again.',
+    samePrice: 'The new price is still {{price}}. Confirm again.',
     partners:
       'Logistics partners carry the goods. Gửi Xa gives reference information and estimates; a consultant confirms the price after weighing.',
     confirm: 'Confirm booking',
   },
   created: {
     title: 'All done!',
-    toast: 'Order {{code}} is created. A consultant will review it soon.',
+    toast: 'Order {{code}} placed. A consultant will review it soon.',
   },
 };

@@ -7,9 +7,9 @@ export const chat: Translation<typeof source> = {
   untitled: 'Photo question',
   list: {
     emptyTitle: 'No chats yet',
-    emptyMessage: 'Ask about banned goods, prices or packing, at any hour.',
+    emptyMessage: 'Ask about prohibited goods, prices or packing, at any hour.',
     emptyAction: 'Ask a question',
-    unsent: 'A message is not sent',
+    unsent: 'Unsent message',
   },
   deletion: {
     title: 'Delete this chat?',

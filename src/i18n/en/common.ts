@@ -4,7 +4,6 @@ import type { common as source } from '../vi/common';
 export const common: Translation<typeof source> = {
   actions: {
     back: 'Back',
-    cancel: 'Cancel',
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
@@ -16,7 +15,7 @@ export const common: Translation<typeof source> = {
   loading: 'Loading',
   loadFailed: 'Could not load this',
   estimate: 'Estimate',
-  offline: { title: 'Offline.', message: 'Showing saved data.' },
+  offline: { title: 'Offline.', message: 'Cannot reach Gửi Xa.' },
   crash: {
     title: 'Something went wrong',
     message: 'Your orders are safe. Try again, or close and reopen the app.',
@@ -56,7 +55,7 @@ export const common: Translation<typeof source> = {
   transitDays: '{{range}} days',
   status: {
     submitted: 'Submitted',
-    reviewing: 'Reviewing',
+    reviewing: 'In review',
     confirmed: 'Confirmed',
     picked_up: 'Picked up',
     in_transit: 'In transit',

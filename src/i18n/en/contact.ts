@@ -12,12 +12,12 @@ export const contact: Translation<typeof source> = {
     label: 'Phone',
     action: 'Call',
     copy: 'Copy the phone number',
-    unavailable: 'This device cannot make calls. Copy the number above to call another way.',
+    unavailable: 'This phone cannot make calls. Copy the number above to call another way.',
   },
   email: {
     label: 'E-mail',
     action: 'Write an e-mail',
     copy: 'Copy the e-mail address',
-    unavailable: 'This device has no mail app. Copy the address above to write another way.',
+    unavailable: 'This phone has no mail app. Copy the address above to write another way.',
   },
 };

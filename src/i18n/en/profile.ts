@@ -39,7 +39,7 @@ export const profile: Translation<typeof source> = {
   },
   verification: {
     title: 'Verify your e-mail',
-    message: 'Verify your e-mail, now or later.',
+    message: 'Your e-mail is not verified yet.',
     action: 'Enter code',
     done: 'E-mail verified',
   },
@@ -55,7 +55,7 @@ export const profile: Translation<typeof source> = {
     change: 'Change password',
     set: 'Set a password',
     none: 'You sign in with e-mailed codes',
-    message: 'Saving signs your account out on every other device.',
+    message: 'Saving signs your account out on every other phone.',
   },
   language: {
     title: 'Language',

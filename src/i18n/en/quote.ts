@@ -5,7 +5,7 @@ export const quote: Translation<typeof source> = {
   title: 'Get a quote',
   calculate: 'Calculate',
   form: {
-    destination: 'Send to',
+    destination: 'Destination',
     weight: 'Total weight',
     packages: 'Packages',
     dimensions: 'Size of each package, cm (optional)',
@@ -35,6 +35,6 @@ export const quote: Translation<typeof source> = {
   unserved: {
     title: 'No rates to {{country}} yet',
     message: 'Choose another destination, or ask a consultant to price this route.',
-    action: 'Contact a consultant',
+    action: 'Contact consultant',
   },
 };

@@ -38,7 +38,7 @@ export const scan: Translation<typeof source> = {
     'Reference only. Anything not listed here has not been checked, and customs at the destination has the final say.',
   names: {
     label: 'What are you sending?',
-    placeholder: 'For example: 2 jars of shrimp paste, power bank, sweater',
+    placeholder: 'e.g. 2 jars of shrimp paste, power bank, sweater',
     examples: {
       shrimpPaste: 'shrimp paste',
       powerBank: 'power bank',

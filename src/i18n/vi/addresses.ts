@@ -11,7 +11,7 @@ export const addresses = {
   },
   editor: {
     editTitle: 'Sửa địa chỉ',
-    location: 'Nơi nhận',
+    location: 'Địa chỉ nhận',
     receiver: 'Người nhận',
     label: 'Tên gợi nhớ (không bắt buộc)',
     labelPlaceholder: 'Ví dụ: Nhà chị Hai',
@@ -42,7 +42,7 @@ export const addresses = {
     region: 'Bang, tỉnh',
     postcode: 'Mã bưu chính',
     optional: 'Nếu có',
-    example: 'Vd: {{example}}',
+    example: 'Mẫu {{example}}',
     invalidPostcode: 'Hãy nhập theo mẫu {{example}}.',
     receiverName: 'Tên người nhận',
     receiverPhone: 'Số điện thoại người nhận',

@@ -26,12 +26,12 @@ export const auth = {
     signIn: {
       title: 'Đăng nhập bằng mã',
       introTitle: 'Không cần mật khẩu',
-      introMessage: 'Gửi Xa gửi mã 6 số vào e-mail của bạn. Chưa có tài khoản cũng dùng được.',
+      introMessage: 'Bạn sẽ nhận mã 6 số qua e-mail. Chưa có tài khoản cũng dùng được.',
     },
     resetPassword: {
       title: 'Quên mật khẩu',
       introTitle: 'Lấy lại tài khoản',
-      introMessage: 'Nhập mã 6 số gửi vào e-mail của bạn, rồi đặt mật khẩu mới.',
+      introMessage: 'Bạn sẽ nhận mã 6 số qua e-mail để đặt mật khẩu mới.',
     },
     submit: 'Gửi mã',
   },

@@ -62,7 +62,7 @@ export const booking = {
     addLine: 'Thêm món',
     addMissing_one: 'Điền {{count}} món từ mô tả',
     addMissing_other: 'Điền {{count}} món từ mô tả',
-    total: 'Tổng giá trị khai',
+    total: 'Tổng trị giá',
   },
   edit: {
     address: 'Sửa địa chỉ nhận',
@@ -87,11 +87,11 @@ export const booking = {
     newPrice: 'Giá mới là {{price}} (trước đó {{previousPrice}}). Hãy xem rồi xác nhận lại.',
     samePrice: 'Giá mới vẫn là {{price}}. Hãy xác nhận lại.',
     partners:
-      'Hàng do đối tác vận chuyển đảm nhận. Gửi Xa cung cấp thông tin tham khảo và giá ước tính; tư vấn viên sẽ chốt giá sau khi cân hàng.',
+      'Hàng do đối tác của Gửi Xa vận chuyển. Gửi Xa cung cấp thông tin tham khảo và giá ước tính; tư vấn viên sẽ chốt giá sau khi cân hàng.',
     confirm: 'Xác nhận tạo đơn',
   },
   created: {
     title: 'Xong rồi!',
-    toast: 'Đã tạo đơn {{code}}. Tư vấn viên sẽ duyệt sớm.',
+    toast: 'Đã tạo đơn {{code}}. Tư vấn viên sẽ sớm duyệt đơn.',
   },
 } as const;

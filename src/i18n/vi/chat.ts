@@ -4,7 +4,7 @@ export const chat = {
   untitled: 'Hỏi bằng ảnh',
   list: {
     emptyTitle: 'Chưa có cuộc trò chuyện nào',
-    emptyMessage: 'Hỏi về hàng cấm, cước phí hay cách đóng gói, giờ nào cũng được.',
+    emptyMessage: 'Hỏi về hàng cấm, giá cước hay cách đóng gói, giờ nào cũng được.',
     emptyAction: 'Đặt câu hỏi',
     unsent: 'Có tin nhắn chưa gửi',
   },

@@ -1,7 +1,6 @@
 export const common = {
   actions: {
     back: 'Quay lại',
-    cancel: 'Huỷ',
     close: 'Đóng',
     continue: 'Tiếp tục',
     delete: 'Xoá',
@@ -19,7 +18,7 @@ export const common = {
   loading: 'Đang tải',
   loadFailed: 'Chưa tải được',
   estimate: 'Ước tính',
-  offline: { title: 'Ngoại tuyến.', message: 'Đang xem dữ liệu đã lưu.' },
+  offline: { title: 'Ngoại tuyến.', message: 'Chưa kết nối được với Gửi Xa.' },
   crash: {
     title: 'Ứng dụng gặp trục trặc',
     message: 'Đơn hàng của bạn vẫn còn nguyên. Hãy thử lại, hoặc đóng rồi mở lại ứng dụng.',

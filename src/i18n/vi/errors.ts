@@ -7,7 +7,7 @@ type ClientErrorCode = NumberErrorCode | 'offline' | 'timeout' | 'invalid_respon
 export const errors = {
   offline: 'Không kết nối được. Hãy kiểm tra mạng rồi thử lại.',
   timeout: 'Chờ lâu quá mà chưa có phản hồi. Hãy thử lại.',
-  invalid_response: 'Ứng dụng chưa đọc được dữ liệu. Hãy thử lại hoặc cập nhật ứng dụng.',
+  invalid_response: 'Chưa hiển thị được nội dung này. Hãy thử lại hoặc cập nhật ứng dụng.',
   unknown: 'Có trục trặc. Hãy thử lại sau ít phút.',
   validation_failed: 'Có mục chưa đúng. Hãy kiểm tra lại thông tin đã nhập.',
   malformed_request: 'Chưa gửi được thông tin. Hãy thử lại hoặc cập nhật ứng dụng.',
@@ -18,7 +18,7 @@ export const errors = {
   method_not_allowed: 'Ứng dụng đã cũ. Hãy cập nhật rồi thử lại.',
   invalid_credentials: 'E-mail hoặc mật khẩu chưa đúng. Hãy nhập lại, hoặc nhận mã qua e-mail.',
   sign_in_rate_limited: 'Bạn đã thử quá nhiều lần. Hãy chờ ít phút rồi thử lại.',
-  code_rate_limited: 'Bạn đã xin mã quá nhiều lần. Hãy dùng mã mới nhất hoặc thử lại sau.',
+  code_rate_limited: 'Bạn đã yêu cầu mã quá nhiều lần. Hãy dùng mã mới nhất hoặc thử lại sau.',
   scan_rate_limited:
     'Bạn đã hết lượt quét trong giờ này. Hãy gõ tên hàng để kiểm tra, hoặc quét lại sau.',
   message_rate_limited:
@@ -31,7 +31,7 @@ export const errors = {
   quote_mismatch: 'Báo giá không khớp với nước nhận. Hãy xem giá mới rồi xác nhận lại.',
   order_id_conflict:
     'Đơn này đã được tạo trước đó nên phần vừa sửa chưa được lưu. Hãy liên hệ tư vấn viên để đổi.',
-  order_not_cancellable: 'Đơn này không còn tự huỷ được. Hãy liên hệ tư vấn viên.',
+  order_not_cancellable: 'Bạn không tự huỷ đơn này được nữa. Hãy liên hệ tư vấn viên.',
   status_change_refused:
     'Không chuyển được sang trạng thái này. Hãy xem lại trạng thái mới nhất của đơn.',
   id_conflict: 'Chưa gửi được nội dung này. Hãy quay lại và gửi lần nữa.',
@@ -40,7 +40,7 @@ export const errors = {
   model_timeout: 'AI trả lời lâu quá. Hãy thử lại.',
   model_incomplete: 'AI dừng giữa chừng nên kết quả chưa đầy đủ. Hãy thử lại.',
   scan_empty: 'Chưa nhận ra món nào trong ảnh. Hãy bày hàng ra chỗ sáng rồi chụp lại.',
-  interrupted: 'Bị gián đoạn giữa chừng. Hãy thử lại.',
+  interrupted: 'Kết nối bị gián đoạn. Hãy thử lại.',
   mail_unavailable: 'Chưa gửi được e-mail. Hãy thử lại sau ít phút.',
   storage_unavailable: 'Chưa lưu được ảnh. Hãy thử lại sau ít phút.',
   service_unavailable: 'Gửi Xa đang tạm gián đoạn. Hãy thử lại sau ít phút.',
@@ -54,7 +54,7 @@ export const errors = {
   password_too_long: 'Mật khẩu dài quá. Hãy rút ngắn hoặc bớt chữ có dấu.',
   wrong_password: 'Mật khẩu chưa đúng. Hãy nhập lại.',
   invalid_code: 'Mã chưa đúng. Hãy nhập 6 số trong e-mail mới nhất.',
-  expired_code: 'Mã đã hết hạn. Hãy xin mã mới.',
+  expired_code: 'Mã đã hết hạn. Hãy bấm Gửi lại mã.',
   invalid_phone: 'Số điện thoại chưa đúng với quốc gia này. Hãy kiểm tra lại.',
   invalid_postcode: 'Mã bưu chính chưa đúng với quốc gia này. Hãy kiểm tra lại.',
   invalid_url: 'Hãy nhập liên kết bắt đầu bằng https://.',
@@ -66,11 +66,11 @@ export const errors = {
   mode_unavailable: 'Dịch vụ này chưa có cho nước nhận. Hãy chọn dịch vụ khác.',
   scan_not_done: 'Lần quét này chưa xong. Hãy quét lại hoặc bỏ đính kèm.',
   scan_destination_mismatch: 'Lần quét này dành cho nước khác. Hãy quét lại hoặc bỏ đính kèm.',
-  transit_range_inverted: 'Số ngày tối thiểu lớn hơn tối đa. Hãy sửa lại.',
+  transit_range_inverted: 'Số ngày nhanh nhất đang lớn hơn chậm nhất. Hãy sửa lại.',
   required: 'Hãy điền mục này.',
   invalid: 'Thông tin chưa đúng. Hãy kiểm tra lại.',
   too_long: 'Nội dung dài quá. Hãy viết ngắn lại.',
   too_short: 'Nội dung ngắn quá. Hãy nhập thêm.',
   invalid_number: 'Số chưa đúng. Hãy kiểm tra chữ số, dấu chấm và dấu phẩy.',
-  ambiguous_number: 'Số này dễ hiểu nhầm: 1.000 là 1 hay 1000? Hãy nhập như 1, 1,5 hoặc 1000.',
+  ambiguous_number: 'Chưa rõ 1.000 là 1 hay 1000. Hãy nhập dạng 1,5 hoặc 1000.',
 } as const satisfies Record<ErrorCode | FieldErrorCode | ClientErrorCode, string>;

@@ -13,5 +13,5 @@ export const home = {
   seeAll: 'Xem tất cả',
   contact: 'Liên hệ tư vấn viên',
   disclaimer:
-    'Gửi Xa cung cấp thông tin tham khảo và giá ước tính. Hàng do các đối tác vận chuyển chuyên chở.',
+    'Gửi Xa cung cấp thông tin tham khảo và giá ước tính. Hàng do đối tác của Gửi Xa vận chuyển.',
 } as const;

@@ -1,7 +1,7 @@
 export const orders = {
   book: 'Tạo đơn',
   rebook: 'Đặt lại',
-  contact: 'Liên hệ tư vấn',
+  contact: 'Liên hệ tư vấn viên',
   copy: 'Sao chép',
   copied: 'Đã sao chép',
   empty: {
@@ -25,9 +25,9 @@ export const orders = {
     action: 'Xem đơn của bạn',
   },
   headline: {
-    submitted: 'Chờ tư vấn viên xem đơn',
-    reviewing: 'Tư vấn viên đang xem đơn',
-    confirmed: 'Chờ đến lấy hàng',
+    submitted: 'Chờ tư vấn viên duyệt',
+    reviewing: 'Tư vấn viên đang duyệt đơn',
+    confirmed: 'Đang chờ lấy hàng',
     picked_up: 'Hàng đã được lấy',
     in_transit: 'Hàng đang trên đường',
     customs: 'Hàng đang ở hải quan',
@@ -38,7 +38,7 @@ export const orders = {
   route: 'Từ {{origin}} đến {{destination}}',
   milestone: {
     submitted: 'Đã tạo đơn',
-    reviewing: 'Duyệt đơn',
+    reviewing: 'Đang duyệt',
     confirmed: 'Đã chốt đơn',
     picked_up: 'Đã lấy hàng',
     in_transit: 'Đang vận chuyển',

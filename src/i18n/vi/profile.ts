@@ -11,7 +11,7 @@ export const profile = {
   },
   links: {
     addresses: 'Địa chỉ đã lưu',
-    scans: 'Các lần quét trước',
+    scans: 'Lịch sử quét',
   },
   setup: {
     title: 'Thông tin của bạn',
@@ -36,14 +36,14 @@ export const profile = {
   },
   verification: {
     title: 'Xác nhận e-mail',
-    message: 'Hãy xác nhận e-mail, bây giờ hoặc lúc khác.',
+    message: 'E-mail của bạn chưa được xác nhận.',
     action: 'Nhập mã',
     done: 'Đã xác nhận e-mail',
   },
   email: {
     title: 'Đổi e-mail',
     introTitle: 'Dùng e-mail khác',
-    introMessage: 'Gửi Xa gửi mã 6 số vào e-mail mới. Đơn hàng và địa chỉ của bạn vẫn giữ nguyên.',
+    introMessage: 'Bạn sẽ nhận mã 6 số ở e-mail mới. Đơn hàng và địa chỉ của bạn vẫn giữ nguyên.',
     label: 'E-mail mới',
     saved: 'Đã đổi e-mail',
   },
@@ -64,7 +64,7 @@ export const profile = {
   signOut: {
     action: 'Đăng xuất',
     title: 'Đăng xuất khỏi máy này?',
-    message: 'Đơn hàng vẫn còn trong tài khoản. Đơn đang soạn dở trên máy này sẽ bị xoá.',
+    message: 'Đơn hàng vẫn còn trong tài khoản. Đơn đang tạo dở trên máy này sẽ bị xoá.',
     confirm: 'Đăng xuất ngay',
   },
   deletion: {

@@ -2,7 +2,7 @@ export const quote = {
   title: 'Tính cước',
   calculate: 'Tính cước',
   form: {
-    destination: 'Gửi đến',
+    destination: 'Nước nhận',
     weight: 'Tổng cân nặng',
     packages: 'Số kiện',
     dimensions: 'Kích thước mỗi kiện, cm (nếu có)',

@@ -49,7 +49,7 @@ export const scan = {
     question: 'Tôi muốn gửi đi {{country}}: {{goods}}. Cần lưu ý gì?',
   },
   history: {
-    title: 'Các lần quét',
+    title: 'Lịch sử quét',
     recent: 'Quét gần đây',
     seeAll: 'Xem tất cả',
     unsent: 'Ảnh vừa rồi chưa tải lên được.',
