@@ -55,7 +55,7 @@ Feature: The consultants' area
     When I manage the order
     And I type "-850.000" into "Giá chốt"
     And I press "Chuyển sang Đang duyệt"
-    Then I see "Hãy nhập số tiền không âm"
+    Then I see "Hãy nhập số tiền từ 0 đồng"
     And the sender's order is "submitted"
 
   Scenario: Cancelling needs a note
@@ -113,14 +113,14 @@ Feature: The consultants' area
     When I edit the air rate
     And I type "-1" into "Phí cố định"
     And I press "Lưu bảng giá"
-    Then I see "Hãy nhập số tiền không âm"
+    Then I see "Hãy nhập số tiền từ 0 đồng"
 
   Scenario: A transit minimum above the maximum is a field error
     Given the test destination has an air rate
     When I edit the air rate
     And I type "9" into "Nhanh nhất"
     And I press "Lưu bảng giá"
-    Then I see "Số ngày tối thiểu lớn hơn tối đa"
+    Then I see "Số ngày nhanh nhất đang lớn hơn chậm nhất"
     And the field "Nhanh nhất" holds "9"
 
   Scenario: A deleted rate is no longer quoted

@@ -3,7 +3,7 @@ import type { staff as source } from '../vi/staff';
 
 export const staff: Translation<typeof source> = {
   example: 'e.g. {{value}}',
-  invalidAmount: 'Enter a non-negative amount in đồng, such as 1,250,000.',
+  invalidAmount: 'Enter 0 đồng or more, such as 1,250,000.',
   queue: {
     title: 'Order queue',
     search: 'Code, name or phone',
@@ -116,7 +116,7 @@ export const staff: Translation<typeof source> = {
   rules: {
     title: 'Customs rules',
     everywhere: 'All destinations',
-    chooseCountry: 'Choose a country',
+    chooseCountry: 'Choose a destination',
     search: 'Search items and categories',
     add: 'Add an item rule',
     create: 'Add',
@@ -133,7 +133,7 @@ export const staff: Translation<typeof source> = {
     emptyTitle: 'No rules found',
     emptyMessage: 'Try another word, or add a rule for the item.',
     verdict: 'Verdict',
-    notes: 'What senders read',
+    notes: 'Note for senders',
     noteVi: 'Vietnamese',
     noteEn: 'English',
     source: 'Source',

@@ -1,6 +1,6 @@
 export const staff = {
   example: 'Ví dụ: {{value}}',
-  invalidAmount: 'Hãy nhập số tiền không âm, tính bằng đồng, như 1.250.000.',
+  invalidAmount: 'Hãy nhập số tiền từ 0 đồng trở lên, ví dụ 1.250.000.',
   queue: {
     title: 'Xử lý đơn',
     search: 'Mã đơn, tên, số điện thoại',
@@ -98,7 +98,7 @@ export const staff = {
     transitMin: 'Nhanh nhất',
     transitMax: 'Chậm nhất',
     days: 'ngày',
-    invalidDays: 'Hãy nhập số ngày tròn, như 5.',
+    invalidDays: 'Hãy nhập số ngày tròn, ví dụ 5.',
     preview: 'Khách sẽ thấy',
     previewHint: 'Nhập phí cố định, giá mỗi kg và cân tối thiểu để xem thử giá.',
     save: 'Lưu bảng giá',
@@ -112,7 +112,7 @@ export const staff = {
   rules: {
     title: 'Quy định hải quan',
     everywhere: 'Mọi nước nhận',
-    chooseCountry: 'Chọn nước',
+    chooseCountry: 'Chọn nước nhận',
     search: 'Tìm món, nhóm hàng',
     add: 'Thêm quy định cho món',
     create: 'Thêm',
@@ -129,7 +129,7 @@ export const staff = {
     emptyTitle: 'Không thấy quy định nào',
     emptyMessage: 'Hãy thử từ khác, hoặc thêm quy định cho món này.',
     verdict: 'Mức áp dụng',
-    notes: 'Lời nhắn cho khách',
+    notes: 'Ghi chú cho khách',
     noteVi: 'Tiếng Việt',
     noteEn: 'Tiếng Anh',
     source: 'Nguồn',
