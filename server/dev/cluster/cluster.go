@@ -13,6 +13,7 @@ import (
 	"os"
 	"path/filepath"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -131,11 +132,11 @@ func (c *Cluster) startFakes() (err error) {
 
 // ReadLogs returns the end of each process's log, for the report of a failure.
 func (c *Cluster) ReadLogs() string {
-	var logs string
+	var logs strings.Builder
 	for _, process := range c.processes {
-		logs += fmt.Sprintf("--- %s\n%s\n", process.name, process.readLogTail())
+		fmt.Fprintf(&logs, "--- %s\n%s\n", process.name, process.readLogTail())
 	}
-	return logs
+	return logs.String()
 }
 
 // Close stops every process and fake, and removes Directory.

@@ -62,7 +62,8 @@ func declareSize(content []byte, width, height uint32) []byte {
 // declareFrame returns a copy of a baseline JPEG with another frame type and size, and the same pixels.
 func declareFrame(photo []byte, marker, width, height uint16) []byte {
 	content := slices.Clone(photo)
-	frame := content[bytes.Index(content, []byte{0xFF, 0xC0}):]
+	beforeFrame, _, _ := bytes.Cut(content, []byte{0xFF, 0xC0})
+	frame := content[len(beforeFrame):]
 	binary.BigEndian.PutUint16(frame, marker)
 	binary.BigEndian.PutUint16(frame[5:], height)
 	binary.BigEndian.PutUint16(frame[7:], width)
