@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Camera, useCameraDevice, VisionCamera } from 'react-native-vision-camera';
 
@@ -14,12 +14,14 @@ jest.mock('react-native-vision-camera', () => ({
 }));
 jest.mock('./encodePhoto', () => ({ encodePhoto: async (uri: string) => ({ uri }) }));
 
+const getCameraProps = () => jest.mocked(Camera).mock.lastCall?.[0];
+
 function renderViewfinder(device?: { hasTorch: boolean }) {
   jest.mocked(Camera).mockClear();
   (useCameraDevice as jest.Mock).mockReturnValue(device);
   const ref = createRef<ViewfinderHandle>();
   render(<camera.Viewfinder ref={ref} isActive isTorchOn onError={jest.fn()} />);
-  return { handle: ref.current, cameraProps: jest.mocked(Camera).mock.lastCall?.[0] };
+  return ref.current;
 }
 
 test.each([
@@ -34,24 +36,31 @@ test.each([
 
 test('a captured file is encoded from its file URI', async () => {
   mockCapturePhotoToFile.mockResolvedValue({ filePath: '/cache/a.jpg' });
-  const { handle } = renderViewfinder({ hasTorch: true });
+  const handle = renderViewfinder({ hasTorch: true });
   expect(await handle?.capturePhoto()).toEqual({ uri: 'file:///cache/a.jpg' });
 });
 
 test('a failed capture rejects', async () => {
   mockCapturePhotoToFile.mockRejectedValue(new Error('session is not running'));
-  const { handle } = renderViewfinder({ hasTorch: true });
+  const handle = renderViewfinder({ hasTorch: true });
   await expect(handle?.capturePhoto()).rejects.toThrow('session is not running');
+});
+
+test('no torch mode is set before the session runs', () => {
+  renderViewfinder({ hasTorch: true });
+  expect(getCameraProps()?.torchMode).toBeUndefined();
 });
 
 test.each([
   [true, 'on'],
   [false, undefined],
-])('with hasTorch %s the torch mode is %s', (hasTorch, expected) => {
-  expect(renderViewfinder({ hasTorch }).cameraProps?.torchMode).toBe(expected);
+])('with hasTorch %s the torch mode of a running session is %s', (hasTorch, expected) => {
+  renderViewfinder({ hasTorch });
+  act(() => getCameraProps()?.onStarted?.());
+  expect(getCameraProps()?.torchMode).toBe(expected);
 });
 
-test('a phone without a back camera mounts no camera view', () => {
+test('a phone without a back camera still starts the session, which reports the error', () => {
   renderViewfinder();
-  expect(Camera).not.toHaveBeenCalled();
+  expect(getCameraProps()).toMatchObject({ device: 'back', onError: expect.any(Function) });
 });

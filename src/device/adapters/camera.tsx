@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
 
@@ -12,7 +12,8 @@ function getPermission(): CameraPermission {
 }
 
 function Viewfinder({ ref, isActive, isTorchOn, onError }: ViewfinderProps) {
-  const device = useCameraDevice('back');
+  const hasTorch = useCameraDevice('back')?.hasTorch;
+  const [isRunning, setIsRunning] = useState(false);
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
 
   useImperativeHandle(ref, () => ({
@@ -22,15 +23,18 @@ function Viewfinder({ ref, isActive, isTorchOn, onError }: ViewfinderProps) {
     },
   }));
 
-  if (!device) return null;
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
       style={StyleSheet.absoluteFill}
-      device={device}
+      // With a position, a phone without that camera reports through `onError`.
+      device="back"
       outputs={[photoOutput]}
       isActive={isActive}
-      torchMode={device.hasTorch ? torchMode : undefined}
+      // CameraX rejects any torch mode, even `off`, until the session runs.
+      torchMode={hasTorch && isRunning ? torchMode : undefined}
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
       onError={onError}
     />
   );

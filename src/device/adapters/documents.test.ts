@@ -30,3 +30,10 @@ test("the shared PDF has the document's name", async () => {
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });
+
+test('a document prints at its page size, whatever the system font scale', async () => {
+  jest.mocked(printAsync).mockResolvedValue();
+  await documents.print(invoice);
+  const expected = { html: invoice.html, width: 595, height: 842, textZoom: 100 };
+  expect(printAsync).toHaveBeenLastCalledWith(expected);
+});

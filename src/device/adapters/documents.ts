@@ -1,25 +1,32 @@
 import { File, Paths } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { z } from 'zod';
 
-import type { DocumentService } from '../services';
+import type { DocumentService, HtmlDocument } from '../services';
 
 /** iOS rejects with this code when the user dismisses the print dialog. */
 const dismissalSchema = z.object({ code: z.literal('ERR_PRINT_INCOMPLETE') });
 
+// Android's WebView otherwise applies the system font scale, which overflows a label's page.
+const TEXT_ZOOM_PERCENT = 100;
+
+function toPrintOptions({ html, pageSize }: HtmlDocument): FilePrintOptions {
+  return { html, ...pageSize, textZoom: TEXT_ZOOM_PERCENT };
+}
+
 export const documents: DocumentService = {
-  async print({ html, pageSize }) {
+  async print(document) {
     try {
-      await printAsync({ html, ...pageSize });
+      await printAsync(toPrintOptions(document));
     } catch (error) {
       if (!dismissalSchema.safeParse(error).success) throw error;
     }
   },
 
-  async sharePdf({ html, fileName, pageSize }) {
-    const { uri } = await printToFileAsync({ html, ...pageSize });
-    const namedFile = new File(Paths.cache, `${fileName}.pdf`);
+  async sharePdf(document) {
+    const { uri } = await printToFileAsync(toPrintOptions(document));
+    const namedFile = new File(Paths.cache, `${document.fileName}.pdf`);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
