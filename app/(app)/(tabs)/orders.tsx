@@ -1,3 +1,4 @@
+import type { ViewToken } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,10 +15,13 @@ import { PaginatedList } from '@/components/ui/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
 import { openBooking } from '@/features/booking/startBooking';
 import { openOrder } from '@/features/orders/openOrder';
+import { setLastVisibleOrderIndex } from '@/features/orders/orderQueries';
 import { useOrderList } from '@/features/orders/useOrderList';
 
 const getOrderId = (order: Order) => order.id;
 const renderOrder = ({ item }: { item: Order }) => <OrderCard order={item} onOpen={openOrder} />;
+const reportVisibleOrders = ({ viewableItems }: { viewableItems: ViewToken<Order>[] }) =>
+  setLastVisibleOrderIndex(viewableItems.at(-1)?.index ?? 0);
 
 export default function OrdersScreen() {
   const { t } = useTranslation(['orders', 'common']);
@@ -48,6 +52,7 @@ export default function OrdersScreen() {
         items={orders}
         keyExtractor={getOrderId}
         renderItem={renderOrder}
+        onViewableItemsChanged={reportVisibleOrders}
         skeleton={<OrderListSkeleton />}
         empty={
           isFiltered ? (

@@ -27,7 +27,7 @@ export interface ListQuery {
 
 interface PaginatedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onViewableItemsChanged'
 > {
   query: ListQuery;
   items: readonly Item[];
