@@ -191,6 +191,11 @@ Feature: Quote and booking
     Then I see "Mã HS chưa đúng"
     And I see "Bước 4 trên 5"
 
+  Scenario: A double tap on the way to the review creates no order
+    Given I have an order to a saved address
+    When I open its Rebook and tap twice where the footer button is
+    Then the second tap is ignored
+
   Scenario: A double tap on Confirm creates one order
     Given I have an order to a saved address
     And I am reviewing its Rebook

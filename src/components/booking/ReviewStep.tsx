@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
 import Send from 'lucide-react-native/icons/send';
 import User from 'lucide-react-native/icons/user';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckedItemCard } from '@/components/customs/CheckedItemCard';
@@ -29,10 +30,23 @@ import { ReviewHero } from './ReviewHero';
 import { StepScreen, type StepProps } from './StepScreen';
 import { SummaryRow } from './SummaryRow';
 
+/** Confirm appears where Continue was, so it ignores the second tap of a slow double tap. */
+const CONFIRM_DELAY_MS = 700;
+
+function useHasElapsed(delayMs: number): boolean {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+  return hasElapsed;
+}
+
 export function ReviewStep({ initialDraft, ...callbacks }: StepProps & ConfirmCallbacks) {
   const { t } = useTranslation('booking');
   const language = useLanguage();
   const isOffline = useIsOffline();
+  const isConfirmEnabled = useHasElapsed(CONFIRM_DELAY_MS);
   const draft = useDraftStore((state) => state.draft) ?? initialDraft;
   const { confirm, isPending, errorCode, previousPriceVnd } = useConfirmBooking(callbacks);
   const { sender, receiver, goods, scanId } = draft;
@@ -59,7 +73,7 @@ export function ReviewStep({ initialDraft, ...callbacks }: StepProps & ConfirmCa
         label={t('review.confirm')}
         onPress={confirm}
         isLoading={isPending}
-        isDisabled={isOffline}
+        isDisabled={isOffline || !isConfirmEnabled}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, Stack, useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,6 +80,8 @@ export function StepScreen({ step, errorCode, footer, scrollRef, children }: Ste
       }
       scrollRef={scrollRef}
     >
+      {/* On iOS a swipe would leave the whole booking, where Back goes to the previous step. */}
+      <Stack.Screen options={{ gestureEnabled: stepNumber === 1 }} />
       <Appear effect="fade">
         <View className="gap-3">{children}</View>
       </Appear>
