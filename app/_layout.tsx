@@ -7,13 +7,16 @@ import { Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ErrorScreen } from '@/components/ui/ErrorScreen';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScreenBannerContext } from '@/components/ui/ScreenBannerContext';
+import { SheetUnderlay } from '@/components/ui/SheetUnderlay';
 import { ToastHost } from '@/components/ui/Toast';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { probeServer, useIsOffline } from '@/features/connectivity/connectivity';
 import { queryClient } from '@/features/query/queryClient';
 import { useSession } from '@/features/session/session';
@@ -29,10 +32,13 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
 }
 
 export default function RootLayout() {
+  const { t } = useTranslation();
   const isReady = useAppStartup();
   const isSignedIn = useSession((state) => state.user !== null);
   const isOffline = useIsOffline();
   const theme = useNavigationTheme();
+  // Every mounted screen renders the banner, so the announcement is made here, once.
+  useAnnouncement(isOffline ? t('offline.title') : undefined);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -48,14 +54,16 @@ export default function RootLayout() {
           <KeyboardProvider>
             <BottomSheetModalProvider>
               <ScreenBannerContext value={isOffline ? offlineBanner : null}>
-                <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-                  <Stack.Protected guard={isSignedIn}>
-                    <Stack.Screen name="(app)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={!isSignedIn}>
-                    <Stack.Screen name="(auth)" />
-                  </Stack.Protected>
-                </Stack>
+                <SheetUnderlay>
+                  <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+                    <Stack.Protected guard={isSignedIn}>
+                      <Stack.Screen name="(app)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={!isSignedIn}>
+                      <Stack.Screen name="(auth)" />
+                    </Stack.Protected>
+                  </Stack>
+                </SheetUnderlay>
               </ScreenBannerContext>
             </BottomSheetModalProvider>
             <ToastHost />

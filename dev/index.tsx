@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import { Asset } from 'expo-asset';
+import { AccessibilityInfo } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
 import { photos } from '@/device/adapters/photos';
@@ -21,6 +22,9 @@ globalThis.fakeServices = fakeServices;
 
 // A phone grows a multiline field with its text, which a browser does only on request.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
+// react-native-web lacks this variant.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 async function openInNewTab({ html }: HtmlDocument): Promise<void> {
   window.open(URL.createObjectURL(new Blob([html], { type: 'text/html;charset=utf-8' })));

@@ -12,6 +12,7 @@ import { ListCard } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { playHaptic } from '@/components/ui/haptics';
 import { Icon } from '@/components/ui/Icon';
+import { useExtraCaretClearance } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { applyPlace, NO_COORDINATES } from '@/domain/addressForm';
 import { ORIGIN_COUNTRY_CODE } from '@/domain/country';
@@ -21,6 +22,8 @@ import type { AddressBinding } from '@/features/addresses/bindAddress';
 import { usePlaceSuggestions } from '@/features/addresses/usePlaceSuggestions';
 
 const ICON_SIZE = 20;
+/** Shows two suggestions, and still fits the field above the keyboard of a 568-point screen. */
+const SUGGESTION_CLEARANCE = 72;
 
 interface CityFieldProps {
   address: AddressBinding;
@@ -37,6 +40,8 @@ export function CityField({ address, countryCode, isSender }: CityFieldProps) {
   const places = usePlaceSuggestions(searchText, countryCode).filter(
     (place) => countryCode !== '' || place.country_code !== ORIGIN_COUNTRY_CODE,
   );
+
+  useExtraCaretClearance(places.length > 0 ? SUGGESTION_CLEARANCE : 0);
 
   function handleChangeText(text: string) {
     setTypedText(text);

@@ -84,6 +84,8 @@ export function ChatFeed({ items, query, header, onViewImage, onBook }: ChatFeed
         data={items}
         renderItem={renderItem}
         windowSize={7}
+        // Android clips by default, which disables text selection in the rows.
+        removeClippedSubviews={false}
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,5 +1,6 @@
 import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import type { Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { fontFamilies, MAX_FONT_SCALE, typeScale } from '@/theme/tokens';
@@ -14,6 +15,7 @@ export interface InputProps extends TextInputProps {
  * which @gorhom/bottom-sheet requires of a custom input before it moves above the keyboard.
  */
 export function Input({ onFocus, onBlur, style, ...props }: InputProps) {
+  const { t } = useTranslation();
   const palette = usePalette();
   const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   return (
@@ -21,6 +23,10 @@ export function Input({ onFocus, onBlur, style, ...props }: InputProps) {
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={palette.textMuted}
       cursorColor={palette.primary}
+      // iOS number pads have no return key. React Native adds a button, by default in English.
+      inputAccessoryViewButtonLabel={t(
+        props.returnKeyType === 'next' ? 'actions.continue' : 'actions.done',
+      )}
       style={[
         {
           color: palette.text,

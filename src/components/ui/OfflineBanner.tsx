@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from './Banner';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 export function OfflineBanner({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
-  useAnnouncement(t('offline.title'));
   return (
     <Banner
       tone="warning"

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -20,6 +20,18 @@ export const ListInsetContext = createContext(0);
 
 /** Room under the caret for the rest of the field and its error message. */
 const CARET_CLEARANCE = 56;
+
+const ExtraClearanceContext = createContext<((height: number) => void) | null>(null);
+
+/** Keeps `height` more points under the focused field clear of the keyboard and the footer. */
+export function useExtraCaretClearance(height: number): void {
+  const setExtraClearance = useContext(ExtraClearanceContext);
+  useEffect(() => {
+    if (height === 0) return;
+    setExtraClearance?.(height);
+    return () => setExtraClearance?.(0);
+  }, [height, setExtraClearance]);
+}
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /**
@@ -56,6 +68,8 @@ export function Screen({
   const banner = useContext(ScreenBannerContext);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [extraClearance, setExtraClearance] = useState(0);
+  const [isHeroScrolled, setIsHeroScrolled] = useState(false);
   const bodyInset = footer ? 0 : bottomInset;
 
   const footerBar = footer ? (
@@ -88,17 +102,29 @@ export function Screen({
         <>
           <KeyboardAwareScrollView
             ref={scrollRef}
-            bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
+            bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE + extraClearance}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            onScroll={
+              hero
+                ? ({ nativeEvent }) => setIsHeroScrolled(nativeEvent.contentOffset.y > 0)
+                : undefined
+            }
             contentContainerStyle={{ flexGrow: 1, paddingBottom: bodyInset + spacing.screen }}
           >
             {hero}
             <View className={`grow gap-3 px-4 ${hero ? 'pt-5' : ''}`}>
               {hero ? banner : null}
-              {children}
+              <ExtraClearanceContext value={setExtraClearance}>{children}</ExtraClearanceContext>
             </View>
           </KeyboardAwareScrollView>
+          {/* Keeps the light status bar legible while the page scrolls under it. */}
+          {isHeroScrolled && (
+            <View
+              className="absolute inset-x-0 top-0 bg-hero-start"
+              style={{ height: insets.top }}
+            />
+          )}
           <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
         </>
       ) : (

@@ -1,24 +1,29 @@
 import {
-  BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 import { IconButton } from './IconButton';
+import { useCoverUnderlay } from './SheetUnderlay';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: durationsMs.normal };
+const BACKDROP_OPACITY = 0.5;
 
 interface SheetProps {
   isOpen: boolean;
@@ -35,13 +40,18 @@ export function Sheet({ isOpen, onClose, title, body = 'scroll', children }: She
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   // dismiss() on a modal that is not presented makes its next present() fail.
   const isPresentedRef = useRef(false);
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const requestClose = useEffectEvent(onClose);
+  useCoverUnderlay(isOpen);
+  useAnnouncement(isOpen ? title : undefined);
+
+  // The portal is above the navigator, so it would cover a screen that a notification opens.
+  useEffect(() => {
+    if (isOpen) return navigation?.addListener('blur', () => requestClose());
+  }, [isOpen, navigation]);
 
   useEffect(() => {
     if (!isOpen) return;
@@ -49,7 +59,10 @@ export function Sheet({ isOpen, onClose, title, body = 'scroll', children }: She
     Keyboard.dismiss();
     isPresentedRef.current = true;
     modal?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
     return () => {
       subscription.remove();
       Keyboard.dismiss();
@@ -119,16 +132,24 @@ export function Sheet({ isOpen, onClose, title, body = 'scroll', children }: She
 
 // The library's own backdrop, background and handle expose English labels to screen readers.
 
-function Backdrop(props: BottomSheetBackdropProps) {
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
+  // Set on the UI thread, so that taps register from the first frame of the opening animation.
+  const touchStyle = useAnimatedStyle(
+    () => ({ pointerEvents: animatedIndex.get() > -1 ? 'auto' : 'none' }),
+    [animatedIndex],
+  );
+  // A separate layer, because iOS delivers no touch to a nearly transparent view.
+  const shadeStyle = useAnimatedStyle(
+    () => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) * BACKDROP_OPACITY }),
+    [animatedIndex],
+  );
   return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-    />
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, touchStyle]}>
+      <Pressable tabIndex={-1} onPress={() => close()} className="flex-1">
+        <Animated.View style={[{ flex: 1, backgroundColor: 'black' }, shadeStyle]} />
+      </Pressable>
+    </Animated.View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -22,6 +22,14 @@ interface SwipeRowProps {
   children: ReactNode;
 }
 
+/** The row that was swiped last, which closes when another is swiped. */
+let lastSwipedRowRef: RefObject<SwipeableMethods | null> | undefined;
+
+function closeOtherRow(rowRef: RefObject<SwipeableMethods | null>): void {
+  if (lastSwipedRowRef !== rowRef) lastSwipedRowRef?.current?.close();
+  lastSwipedRowRef = rowRef;
+}
+
 /** A pressable card whose left swipe reveals `actions`, which are also accessibility actions. */
 export function SwipeRow({
   actions,
@@ -36,6 +44,11 @@ export function SwipeRow({
   function runAction(action: SwipeAction | undefined) {
     swipeableRef.current?.close();
     action?.onPress();
+  }
+
+  function handleOpenStart() {
+    isRevealedRef.current = true;
+    closeOtherRow(swipeableRef);
   }
 
   function handlePress() {
@@ -55,7 +68,7 @@ export function SwipeRow({
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (isRevealedRef.current = true)}
+      onSwipeableOpenStartDrag={handleOpenStart}
       onSwipeableClose={() => (isRevealedRef.current = false)}
       renderRightActions={() => (
         <View className="flex-row gap-2 pl-2">

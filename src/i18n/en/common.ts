@@ -7,6 +7,7 @@ export const common: Translation<typeof source> = {
     close: 'Close',
     continue: 'Continue',
     delete: 'Delete',
+    done: 'Done',
     edit: 'Edit',
     retry: 'Retry',
     save: 'Save',

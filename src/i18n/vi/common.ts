@@ -4,6 +4,7 @@ export const common = {
     close: 'Đóng',
     continue: 'Tiếp tục',
     delete: 'Xoá',
+    done: 'Xong',
     edit: 'Sửa',
     retry: 'Thử lại',
     save: 'Lưu',
