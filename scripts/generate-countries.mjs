@@ -40,7 +40,9 @@ function createCountry(code) {
 /** Drops the SVG root and its circular mask; the Flag component clips with a border radius. */
 function readFlagShapes(code) {
   const svg = readFileSync(`${FLAG_PACKAGE}/flags/${code.toLowerCase()}.svg`, 'utf8');
-  return svg.match(/<g mask="url\(#a\)">(.*)<\/g><\/svg>/s)[1];
+  const shapes = svg.match(/<g mask="url\(#a\)">(.*)<\/g><\/svg>/s)[1];
+  // The package's off-white looks grey on a white card.
+  return shapes.replaceAll('"#eee"', '"#fff"');
 }
 
 const codes = readdirSync(`${FLAG_PACKAGE}/flags`)

@@ -15,5 +15,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable');
   }
-  return { executablePath, args: ['--disable-background-networking', '--no-pings'] };
+  return {
+    executablePath,
+    args: ['--disable-background-networking', '--disable-gpu', '--no-pings'],
+  };
 }

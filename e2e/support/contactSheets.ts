@@ -7,15 +7,16 @@ export const SCREENSHOT_DIRECTORY = 'screenshots';
 const COLUMN_COUNT = 5;
 const CAPTURES_PER_SHEET = 10;
 
-/** Joins PNG files into one picture, each under its file name. */
+/** Joins PNG files into one picture, each captioned with its file name. */
 export async function writeContactSheet(
   browser: Browser,
   capturePaths: string[],
   outputPath: string,
+  { hasCaptions = true } = {},
 ): Promise<void> {
   const figures = capturePaths.map(
     (capturePath) => `<figure>
-      <figcaption>${path.parse(capturePath).name}</figcaption>
+      <figcaption>${hasCaptions ? path.parse(capturePath).name : ''}</figcaption>
       <img src="data:image/png;base64,${readFileSync(capturePath, 'base64')}">
     </figure>`,
   );
