@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { listOrders } from '@/api/generated';
 
@@ -11,19 +11,10 @@ import {
   TEST_PASSWORD,
 } from '../tests/support/api';
 import { expect, setAirplaneMode, test } from './support/fixtures';
+import { findButton, findField, findOption, findText } from './support/locators';
 
 const ORDER_CODE = /UC-\d{6}-\d{4,}/;
 const ORDER_URL = /\/orders\/[\da-f-]{36}$/;
-
-// Earlier screens of the stack stay in the document, hidden.
-const findText = (page: Page, text: string | RegExp): Locator =>
-  page.getByText(text).filter({ visible: true }).first();
-
-const findButton = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true }).last();
-
-const findField = (page: Page, name: string): Locator =>
-  page.getByRole('textbox', { name, exact: true }).last();
 
 async function continueToStep(page: Page, stepNumber: number): Promise<void> {
   await findButton(page, 'Tiếp tục').click();
@@ -33,7 +24,7 @@ async function continueToStep(page: Page, stepNumber: number): Promise<void> {
 async function openScan(page: Page, country: string): Promise<void> {
   await findButton(page, 'Quét hàng').click();
   await findButton(page, /^Nước nhận/).click();
-  await page.getByRole('radio', { name: country, exact: true }).click();
+  await findOption(page, country).click();
 }
 
 async function bookAirQuote(page: Page, weight: string): Promise<void> {
@@ -62,13 +53,11 @@ async function signUp(page: Page): Promise<void> {
 }
 
 async function setStatusAsStaff(page: Page, status: string): Promise<void> {
-  await page.getByRole('radio', { name: status, exact: true }).click();
+  await findOption(page, status).click();
   await findButton(page, `Chuyển sang ${status}`).click();
 }
 
-test('Checks 7 and 10: a new user scans, books and follows a parcel to delivery', async ({
-  openApp,
-}) => {
+test('Check 7: a new user scans, books and follows a parcel to delivery', async ({ openApp }) => {
   test.slow();
   const staff = await openApp({ session: await signInAs('staff'), url: '/queue' });
   const sender = await openApp();
@@ -136,7 +125,7 @@ test('a shop checks by name, pastes the address, declares and shares a tracking 
 
   await test.step('check the goods by name', async () => {
     await openScan(shop, 'Mỹ');
-    await shop.getByRole('radio', { name: 'Gõ tên' }).click();
+    await findOption(shop, 'Gõ tên').click();
     await findField(shop, 'Bạn định gửi những gì?').fill('3 ao len');
     await expect(findText(shop, 'Được gửi')).toBeVisible();
   });
@@ -156,7 +145,7 @@ test('a shop checks by name, pastes the address, declares and shares a tracking 
   const orderCode = await test.step('declare and confirm', async () => {
     await expect(findText(shop, 'Được gửi')).toBeVisible();
     await shop.getByRole('switch', { name: 'Tờ khai hải quan' }).click();
-    await shop.getByRole('radio', { name: 'Hàng bán' }).click();
+    await findOption(shop, 'Hàng bán').click();
     await findField(shop, 'Đơn giá').fill('350.000');
     await continueToStep(shop, 5);
     return confirmOrder(shop);

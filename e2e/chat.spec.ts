@@ -1,19 +1,20 @@
 import { createAccount } from '../tests/support/api';
 import { expect, test } from './support/fixtures';
+import { findButton, findField } from './support/locators';
 
 test('Check 6: a question with an image gets a Vietnamese reply, and the chat is kept', async ({
   openApp,
 }) => {
   const question = '5 kg cà phê này gửi đi Mỹ được không?';
   const page = await openApp({ session: await createAccount(), url: '/chats' });
-  await page.getByRole('button', { name: 'Đặt câu hỏi' }).click();
+  await findButton(page, 'Đặt câu hỏi').click();
 
-  await page.getByRole('button', { name: 'Đính kèm ảnh' }).click();
+  await findButton(page, 'Đính kèm ảnh').click();
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Chọn từ thư viện' }).click();
+  await findButton(page, 'Chọn từ thư viện').click();
   await (await fileChooser).setFiles('dev/assets/sample-parcel.jpg');
-  await page.getByRole('textbox', { name: 'Tin nhắn' }).fill(question);
-  await page.getByRole('button', { name: 'Gửi', exact: true }).click();
+  await findField(page, 'Tin nhắn').fill(question);
+  await findButton(page, 'Gửi').click();
 
   const feed = page.getByTestId('chat-feed');
   await expect(feed.getByText('Đây là câu trả lời mẫu')).toBeVisible();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { listAddresses, saveAddress, type AddressInput, type Session } from '@/api/generated';
@@ -8,6 +8,7 @@ import { queryClient } from '@/features/query/queryClient';
 import { callAs, createAccount, createOrder, RECEIVER_ADDRESS } from './support/api';
 import { launchApp } from './support/app';
 import { setAirplaneMode } from './support/device';
+import { pressButton, swipeToDelete, typeText } from './support/interactions';
 
 const CITY = 'Thành phố hoặc mã bưu chính';
 const STREET = 'Số nhà, tên đường';
@@ -22,12 +23,6 @@ beforeEach(async () => {
   session = await createAccount();
   await setStringAsync('');
 });
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-const typeText = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const readSavedAddresses = async () => (await listAddresses(callAs(session))).data.items;
 
@@ -151,8 +146,7 @@ describe('saved addresses', () => {
   test('the swipe action deletes only after confirmation', async () => {
     await createSavedAddress();
     await launchApp({ session, url: '/addresses' });
-    const row = await screen.findByRole('button', { name: /^Sửa địa chỉ của/ });
-    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'Xoá' } });
+    await swipeToDelete(/^Sửa địa chỉ của/);
 
     await screen.findByText('Xoá địa chỉ này?');
     expect(await readSavedAddresses()).toHaveLength(1);

@@ -13,7 +13,7 @@ Feature: Quote and booking
       | Hàng không, 3.050.000 ₫, 3–5 ngày, 5 kg, Nhanh nhất    |
       | Chuyển phát, 2.500.000 ₫, 8–12 ngày, 5 kg, Rẻ nhất     |
       | Đường biển, 3.400.000 ₫, 45–60 ngày, 5 kg, Hợp hàng nặng |
-    And I see "Ước tính"
+    And I see text containing "Ước tính"
 
   Scenario: Check 3: a 2 kg box of 50×40×40 cm to Japan is priced at 16 kg by air
     When I open "/quote?destination=JP"
@@ -25,13 +25,13 @@ Feature: Quote and booking
     Then the service cards read:
       | card                                                 |
       | Hàng không, 3.490.000 ₫, 2–4 ngày, 16 kg, Nhanh nhất |
-    And I see "tính theo 16 kg quy đổi"
+    And I see text containing "tính theo 16 kg quy đổi"
 
   Scenario Outline: A weight that cannot be priced gets a field error
     When I open "/quote?destination=JP"
     And I type "<weight>" into "Tổng cân nặng"
     And I press "Tính cước"
-    Then I see "<message>"
+    Then I see text containing "<message>"
     And the field "Tổng cân nặng" holds "<weight>"
 
     Examples:
@@ -54,7 +54,8 @@ Feature: Quote and booking
   Scenario: Calculate is blocked offline
     When I open "/quote?destination=JP"
     And I turn on airplane mode
-    Then "Tính cước" is blocked by the Offline banner
+    Then I see the Offline banner
+    And the button "Tính cước" is disabled
 
   Scenario: Check 7: Confirm creates the order, alerts staff and saves the address
     Given a consultant's phone is registered for pushes
@@ -65,25 +66,26 @@ Feature: Quote and booking
     And I type "2 áo len" into "Mô tả hàng"
     And I press "Tiếp tục"
     And I press "Xác nhận tạo đơn"
-    Then I see "Đã tạo đơn UC-"
+    Then I see text containing "Đã tạo đơn UC-"
     And my only order opens as submitted
     And the consultant's phone gets one push for it
     When I go to "/addresses"
-    Then I see the saved address "Trần Minh Anh"
+    Then I am on "/addresses"
+    And I see text containing "Trần Minh Anh"
 
   Scenario: Check 11: Rebook on a saved address opens the quote step prefilled
     Given I have an order to a saved address
     When I open "/addresses"
-    And I press Rebook
-    Then I see "Bước 2 trên 5"
-    And I see "Osaka, Nhật Bản"
+    And I press the button containing "Đặt lại"
+    Then I see text containing "Bước 2 trên 5"
+    And I see text containing "Osaka, Nhật Bản"
     And the field "Tổng cân nặng" holds "2"
     And the air service is selected
 
   Scenario: Rebook on an order creates a copy with a fresh quote in two more taps
     Given I have an order to a saved address
-    When I open that order
-    And I press Rebook
+    When I open the order
+    And I press the button containing "Đặt lại"
     And I press "Xem lại đơn"
     And I press "Xác nhận tạo đơn"
     Then I have a copy of that order with another quote
@@ -92,10 +94,11 @@ Feature: Quote and booking
     Given I have an order to a saved address
     And I am reviewing its Rebook
     When I turn on airplane mode
-    And I restart the app on that order
-    Then I see "Umeda"
+    And I restart the app on the order
+    Then I see text containing "Umeda"
     When I go to "/booking"
-    Then "Xác nhận tạo đơn" is blocked by the Offline banner
+    Then I see the Offline banner
+    And the button "Xác nhận tạo đơn" is disabled
 
   Scenario: The address step shows the server's errors for its own fields only
     Given I have calculated a quote
@@ -104,8 +107,8 @@ Feature: Quote and booking
     And I type "1-2-3 Umeda" into "Số nhà, tên đường"
     And I type "12" into "Mã bưu chính"
     And I press "Tiếp tục"
-    Then I see "Hãy nhập theo mẫu"
-    And I do not see "Có mục chưa đúng"
+    Then I see text containing "Hãy nhập theo mẫu"
+    And I do not see text containing "Có mục chưa đúng"
 
   Scenario: A receiver's phone from another country is refused at the contact step
     Given I have calculated a quote
@@ -114,7 +117,7 @@ Feature: Quote and booking
     And I type "Trần Minh Anh" into "Tên người nhận"
     And I type "+84905550172" into "Số điện thoại người nhận"
     And I press "Tiếp tục"
-    Then I see "không phải số điện thoại ở Nhật Bản"
+    Then I see text containing "không phải số điện thoại ở Nhật Bản"
 
   Scenario: Typed text survives a restart
     When I open "/booking"
@@ -151,18 +154,18 @@ Feature: Quote and booking
     When I press "Sửa hàng gửi"
     And I type "áo len, sạc dự phòng" into "Mô tả hàng"
     And I press "Xem lại đơn"
-    Then I see "Bước 5 trên 5"
+    Then I see text containing "Bước 5 trên 5"
     And I see "Có 1 món bị cấm gửi đi Nhật Bản"
 
-  Scenario: A linked scan fills the description, and its prohibited item is repeated on the review
-    Given I have scanned a parcel
+  Scenario: An attached scan fills the description, and its prohibited item is repeated on the review
+    Given I have a finished scan
     And I have calculated a quote
     When I choose the air service
     And I complete the address and service steps
     And I complete the contact step
-    And I link that scan
+    And I attach the scan
     And I press "Tiếp tục"
-    Then I see "Có đính kèm lần quét"
+    Then I see text containing "Có đính kèm lần quét"
     And I see "Có 1 món bị cấm gửi đi Nhật Bản"
 
   Scenario: Another destination drops the quote
@@ -173,13 +176,13 @@ Feature: Quote and booking
     And I type "120 Main St" into "Số nhà, tên đường"
     And I type "95112" into "Mã bưu chính"
     And I press "Tiếp tục"
-    Then I see "1.850.000 ₫"
+    Then I see text containing "1.850.000 ₫"
 
   Scenario: Android's back button goes back one step
     Given I have an order to a saved address
     And I am reviewing its Rebook
     When I press the hardware back button
-    Then I see "Bước 4 trên 5"
+    Then I see text containing "Bước 4 trên 5"
 
   Scenario: A field that Confirm refuses opens its step
     Given I have an order to a saved address
@@ -188,8 +191,8 @@ Feature: Quote and booking
     And I type "12" into "Mã HS (không bắt buộc)"
     And I press "Xem lại đơn"
     And I press "Xác nhận tạo đơn"
-    Then I see "Mã HS chưa đúng"
-    And I see "Bước 4 trên 5"
+    Then I see text containing "Mã HS chưa đúng"
+    And I see text containing "Bước 4 trên 5"
 
   Scenario: A double tap on the way to the review creates no order
     Given I have an order to a saved address
@@ -219,7 +222,7 @@ Feature: Quote and booking
     And I type "Sách" into "Mô tả hàng"
     And I press "Xem lại đơn"
     And I press "Xác nhận tạo đơn"
-    Then I see "phần vừa sửa chưa được lưu"
+    Then I see text containing "phần vừa sửa chưa được lưu"
     And I have a copy of that order with another quote
 
   Scenario Outline: A stale quote is renewed, and its price is shown before the order is created
@@ -227,7 +230,7 @@ Feature: Quote and booking
     And I am reviewing its Rebook
     And the draft's quote is <problem>
     When I press "Xác nhận tạo đơn"
-    Then I see "<message>"
+    Then I see text containing "<message>"
     When I press "Xác nhận tạo đơn"
     Then I have a copy of that order with another quote
 

@@ -8,8 +8,8 @@ Feature: Chat with the assistant
     When I attach 1 of my photos
     And I send "Cà phê này gửi đi Mỹ được không?"
     Then the sample reply arrives, for reference only
-    When I restart the app on the chats list
-    And I open the chat "Cà phê này gửi đi Mỹ được không?"
+    When I restart the app on "/chats"
+    And I press "Cà phê này gửi đi Mỹ được không?"
     Then the chat has 1 image
 
   Scenario: Retrying a failed reply duplicates nothing
@@ -23,8 +23,8 @@ Feature: Chat with the assistant
     Given I have opened a new chat
     When I attach 1 of my photos
     And the network drops as I send "Gửi áo dài đi Úc"
-    And I restart the app on the chats list
-    And I open the chat "Gửi áo dài đi Úc"
+    And I restart the app on "/chats"
+    And I press "Gửi áo dài đi Úc"
     And I press "Thử lại"
     Then the sample reply arrives, for reference only
     And the chat has 1 image
@@ -34,22 +34,23 @@ Feature: Chat with the assistant
     Given I have opened a new chat
     When I attach 4 of my photos
     Then the draft has 3 images
-    And "Đính kèm ảnh" is disabled
+    And the button "Đính kèm ảnh" is disabled
 
-  Scenario: Character count: 2,000 decomposed letters are accepted
+  Scenario: A message of 2,000 decomposed letters is accepted
     Given I have opened a new chat
     When I type 2000 decomposed letters
     And I press "Gửi"
     Then the sample reply arrives, for reference only
 
-  Scenario: Character count: 2,001 letters cannot be sent
+  Scenario: A message of 2,001 letters cannot be sent
     Given I have opened a new chat
     When I type 2001 decomposed letters
     Then I see "2.001/2.000"
-    And "Gửi" is disabled
+    And the button "Gửi" is disabled
 
   Scenario: A chat about a scan suggests a question and books with that scan
-    Given I have opened a new chat about a scan for Japan
+    Given I have a finished scan
+    And I have opened a new chat about the scan
     When I press "Cước đi Nhật Bản khoảng bao nhiêu?"
     Then the sample reply arrives, for reference only
     When I press "Tạo đơn"
@@ -58,12 +59,13 @@ Feature: Chat with the assistant
   Scenario: A chat seen only in the list opens offline, read-only
     Given I asked "Gửi giày đi Đức" on another phone
     And I have seen the chats list
-    When I restart the app in airplane mode
-    And I open the chat "Gửi giày đi Đức"
+    When I turn on airplane mode
+    And I restart the app on "/chats"
+    And I press "Gửi giày đi Đức"
     And I type 5 decomposed letters
     Then the sample reply arrives, for reference only
-    And I see "Ngoại tuyến."
-    And "Gửi" is disabled
+    And I see the Offline banner
+    And the button "Gửi" is disabled
 
   Scenario: Deleting a chat asks first
     Given I asked "Gửi giày đi Đức" on another phone

@@ -10,7 +10,8 @@ Feature: Orders
     Then I am on "/booking"
 
   Scenario: Check 8: the sender cancels an order in review
-    Given I have an order in "reviewing"
+    Given I have an order
+    And a consultant has set the order to "reviewing"
     When I open the order
     And I press "Huỷ đơn"
     And I press "Huỷ đơn này"
@@ -18,21 +19,26 @@ Feature: Orders
     And the order's events are "submitted, reviewing, cancelled"
 
   Scenario: Check 9: an order in transit has no Cancel
-    Given I have an order in "in_transit"
+    Given I have an order
+    And a consultant has set the order to "in_transit"
     When I open the order
     Then I see "Liên hệ tư vấn viên"
     And I do not see "Huỷ đơn"
 
   Scenario: A cancellation that comes too late leads to a consultant
-    Given I have an order in "reviewing"
+    Given I have an order
+    And a consultant has set the order to "reviewing"
     When I open the order
     And I press "Huỷ đơn"
-    And I confirm the cancellation just after a consultant sets "picked_up"
-    Then I see "Bạn không tự huỷ đơn này được nữa. Hãy liên hệ tư vấn viên."
+    And the app goes to the background
+    And a consultant sets the order to "picked_up"
+    And I press "Huỷ đơn này"
+    Then I see the error "order_not_cancellable"
     And the order's events are "submitted, reviewing, picked_up"
 
   Scenario: A higher confirmed price is explained
-    Given I have an order in "reviewing"
+    Given I have an order
+    And a consultant has set the order to "reviewing"
     And a consultant raised its price by 120000 with the note "Thùng nặng hơn khai báo"
     When I open the order
     Then I see "Tăng 120.000 ₫"
@@ -40,14 +46,16 @@ Feature: Orders
     And the note "Thùng nặng hơn khai báo" is in the timeline and beside the price
 
   Scenario: The tracking number can be copied
-    Given I have an order in "in_transit"
+    Given I have an order
+    And a consultant has set the order to "in_transit"
     And a consultant entered the tracking number "EE123456785VN"
     When I open the order
     And I press "Sao chép mã vận đơn"
-    Then "EE123456785VN" is on the clipboard
+    Then the clipboard holds "EE123456785VN"
 
   Scenario: The sender shares a tracking link
-    Given I have an order in "confirmed"
+    Given I have an order
+    And a consultant has set the order to "confirmed"
     When I open the order
     And I press "Chia sẻ và giấy tờ"
     And I press "Tạo liên kết"
@@ -55,7 +63,8 @@ Feature: Orders
     Then the order's tracking link is shared
 
   Scenario: The sender revokes a tracking link
-    Given I have an order in "confirmed"
+    Given I have an order
+    And a consultant has set the order to "confirmed"
     When I open the order
     And I press "Chia sẻ và giấy tờ"
     And I press "Tạo liên kết"
@@ -65,7 +74,8 @@ Feature: Orders
     And the order has no tracking link
 
   Scenario: The sender prints the invoice and shares the labels
-    Given I have an order in "confirmed"
+    Given I have an order
+    And a consultant has set the order to "confirmed"
     When I open the order
     And I press "Chia sẻ và giấy tờ"
     And I press "In hoá đơn"
@@ -73,7 +83,8 @@ Feature: Orders
     Then the invoice is printed and the labels are shared
 
   Scenario: A failure to print is shown
-    Given I have an order in "confirmed"
+    Given I have an order
+    And a consultant has set the order to "confirmed"
     When I open the order
     And printing fails
     And I press "Chia sẻ và giấy tờ"
@@ -89,7 +100,7 @@ Feature: Orders
     Given I have orders to "Đỗ Quốc Bảo, Lê Thu Hà"
     When I open "/orders"
     Then I see "Lê Thu Hà"
-    When I search for "quoc bao"
+    When I type "quoc bao" into "Mã đơn, người nhận"
     Then I do not see "Lê Thu Hà"
     And I see "Đỗ Quốc Bảo"
 
@@ -97,25 +108,38 @@ Feature: Orders
     Given I have orders to "Một, Hai, Ba, Bốn"
     When I open "/"
     Then I see "Bốn"
-    When I restart the app on "/" in airplane mode
+    When I turn on airplane mode
+    And I restart the app on "/"
     Then I see "Hai"
     And I do not see "Một"
+
+  Scenario: Home renders from the cache while no request is answered
+    Given I have orders to "Lê Thu Hà"
+    When I open "/"
+    Then I see "Lê Thu Hà"
+    When the network stops answering
+    And I restart the app on "/"
+    Then I see "Lê Thu Hà"
+    And I do not see "Ngoại tuyến."
 
   Scenario: An order that was only seen in the list opens offline
     Given I have orders to "Lê Thu Hà"
     When I open "/orders"
     Then I see "Lê Thu Hà"
-    When I restart the app on "/orders" in airplane mode
-    And I press the order to "Lê Thu Hà"
+    When I turn on airplane mode
+    And I restart the app on "/orders"
+    And I press the button containing "Lê Thu Hà"
     Then I see "Đã tạo đơn"
 
   Scenario: A status chip filters the cached orders offline
     Given I have orders to "Lê Thu Hà"
-    And I have an order in "customs"
+    And I have an order
+    And a consultant has set the order to "customs"
     When I open "/orders"
     Then I see "Lê Thu Hà"
-    When I restart the app on "/orders" in airplane mode
-    And I choose the status "Hải quan"
+    When I turn on airplane mode
+    And I restart the app on "/orders"
+    And I choose "Hải quan"
     Then I do not see "Lê Thu Hà"
     And I see "佐藤 花"
 
@@ -123,7 +147,7 @@ Feature: Orders
     When I open "/"
     And I have a booking draft at the step "goods"
     Then I see "Bước 4 trên 5"
-    When I press the draft
+    When I press the button containing "Tiếp tục đơn đang tạo"
     Then I am on "/booking"
 
   Scenario: A list of 1,000 orders mounts only its visible rows

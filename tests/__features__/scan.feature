@@ -9,7 +9,7 @@ Feature: Scan cargo
     And I take a photo
     Then the item "Sạc dự phòng" is "Bị cấm"
     And I see "Có 1 món bị cấm gửi đi Nhật Bản"
-    And I see "Chỉ mang tính tham khảo"
+    And I see text containing "Chỉ mang tính tham khảo"
 
   Scenario: Check 5: without the camera permission, Scan cargo offers the gallery and the settings
     Given the camera permission is denied
@@ -17,7 +17,7 @@ Feature: Scan cargo
     Then I see "Cần quyền dùng máy ảnh"
     And the button "Chọn ảnh" is enabled
     When I press "Mở Cài đặt"
-    Then the system settings have opened
+    Then the system settings open
 
   Scenario: The camera is offered again on return from the settings
     Given the camera permission is denied
@@ -43,12 +43,12 @@ Feature: Scan cargo
   Scenario: The destination is required
     When I open "/scan"
     And I press "Chụp ảnh"
-    Then I see "Hãy chọn nước nhận trước"
+    Then I see text containing "Hãy chọn nước nhận trước"
 
   Scenario: The last destination survives a restart
     When I open "/scan"
     And I choose the destination "Nhật Bản"
-    And I restart the app at "/scan"
+    And I restart the app on "/scan"
     Then the button "Nước nhận: Nhật Bản" is enabled
 
   Scenario: A cut-off scan offers no quote until Retry completes the same scan
@@ -62,28 +62,28 @@ Feature: Scan cargo
 
   Scenario: A new photo replaces a failed scan
     Given I have a failed scan
-    When I open that scan
+    When I open the scan
     And I press "Chụp lại"
     And I press "Chụp"
-    Then I see "Đang nhận diện"
+    Then I see text containing "Đang nhận diện"
 
   Scenario: A past scan leads to a quote for its destination
     Given I have a finished scan
     When I open "/scan/history"
-    And I press the row of "Sạc dự phòng"
+    And I press the button containing "Sạc dự phòng"
     And I press "Tính cước"
     Then the quote has that scan and its destination
 
   Scenario: Ask AI opens a chat about the scan
     Given I have a finished scan
-    When I open that scan
+    When I open the scan
     And I press "Hỏi AI"
     Then a new chat has that scan
 
   Scenario: Scanning is blocked offline
     When I open "/scan?destination=JP"
     And I turn on airplane mode
-    Then I see "Ngoại tuyến."
+    Then I see the Offline banner
     And the button "Chụp ảnh" is disabled
     And the button "Chọn ảnh" is disabled
 
@@ -105,5 +105,5 @@ Feature: Scan cargo
   Scenario: A list over the limit is refused and kept
     When I open "/scan?destination=JP"
     And I type a list of 1001 characters
-    Then I see "1001/1000"
+    Then I see text containing "1001/1000"
     And the button "Tính cước" is disabled

@@ -9,15 +9,26 @@ Feature: Session and route guards
     When I open "/"
     Then I am on "/profile-setup"
 
+  Scenario: A link cannot skip profile setup
+    Given I have an account without a profile
+    When I open "/notifications"
+    Then I am on "/profile-setup"
+
   Scenario: A deep link survives session restore
     Given I have an account
     When I open "/orders"
     Then I am on "/orders"
 
-  Scenario: A sender cannot open the queue
+  Scenario Outline: A sender cannot open the consultants' area
     Given I have an account
-    When I open "/queue"
+    When I open "<url>"
     Then I am on "/"
+    And I do not see "Xử lý"
+
+    Examples:
+      | url          |
+      | /queue       |
+      | /staff/rates |
 
   Scenario: A consultant can open the queue
     Given I am a consultant
@@ -33,6 +44,7 @@ Feature: Session and route guards
   Scenario: A cold start without a network stays signed in
     Given I have an account
     When I open "/"
-    And I restart the app in airplane mode
+    And I turn on airplane mode
+    And I restart the app on "/"
     Then I am on "/"
     And I see the Offline banner

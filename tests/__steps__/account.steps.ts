@@ -1,47 +1,31 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getStringAsync } from 'expo-clipboard';
-import { autoBindSteps, loadFeature, type StepDefinitions } from 'jest-cucumber';
+import type { StepDefinitions } from 'jest-cucumber';
 
-import { signIn, signOut, verifyCode, type Session } from '@/api/generated';
+import { signIn, signOut, verifyCode } from '@/api/generated';
 import { config } from '@/config';
-import { errors } from '@/i18n/vi/errors';
 
-import type { FakeServices } from '../../dev/fakes/services';
-import {
-  callAs,
-  createAccount,
-  createEmailAddress,
-  getMailedCode,
-  TEST_PASSWORD,
-} from '../support/api';
-import { launchApp, type TestApp } from '../support/app';
-import { createTestServices } from '../support/services';
+import { callAs, createEmailAddress, getMailedCode, TEST_PASSWORD } from '../support/api';
+import { pressButton, typeText } from '../support/interactions';
+import { openAppSignedOut, scenario } from '../support/scenario';
+import { bindFeature } from '../support/sharedSteps';
 
 const CODE_LABEL = 'Mã xác nhận';
 const MAX_CODE_ATTEMPTS = 5;
 
-let services: FakeServices;
-let app: TestApp;
-let session: Session;
-let email: string;
+/** The e-mail of a user who has no account yet, or the one that an account changes to. */
+let newEmail: string | undefined;
 let dateNowSpy: jest.SpyInstance | undefined;
 
-beforeEach(() => {
-  services = createTestServices();
+afterEach(() => {
+  newEmail = undefined;
+  dateNowSpy?.mockRestore();
 });
 
-afterEach(() => dateNowSpy?.mockRestore());
-
-async function tapButton(name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-async function typeText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
+const getEmail = () => newEmail ?? scenario.session.user.email;
 
 async function readMailedCode(): Promise<string> {
-  return (await getMailedCode(email)) ?? '';
+  return (await getMailedCode(getEmail())) ?? '';
 }
 
 /** The code field appears after the code is mailed. */
@@ -58,68 +42,46 @@ function addInvisibleCharacters(text: string): string {
   return `\uFEFF\u00A0${text}\u200B`;
 }
 
-const setupSteps: StepDefinitions = ({ given }) => {
-  given('I have an account', async () => {
-    session = await createAccount();
-    email = session.user.email;
-  });
-
+const accountSteps: StepDefinitions = ({ given, when, then }) => {
   given(/^I have (?:no account|a new e-mail)$/, () => {
-    email = createEmailAddress();
+    newEmail = createEmailAddress();
   });
 
   given('my e-mail is verified', async () => {
-    await verifyCode({ ...callAs(session), body: { email, code: await readMailedCode() } });
-  });
-
-  given('I denied push permission', () => {
-    services.push.isPermissionGranted = false;
+    await verifyCode({
+      ...callAs(scenario.session),
+      body: { email: getEmail(), code: await readMailedCode() },
+    });
   });
 
   given('no app opens links', () => {
-    services.system.canOpenUrls = false;
+    scenario.services.system.canOpenUrls = false;
   });
-};
-
-const actionSteps: StepDefinitions = ({ when }) => {
-  when(/^I open "(.*)"$/, async (url: string) => {
-    app = await launchApp({ session, url, services });
-  });
-
-  when(/^I open "(.*)" signed out$/, async (url: string) => {
-    app = await launchApp({ url, services });
-  });
-
-  when('I restart the app', () => app.restart());
-
-  when(/^I tap "(.*)"$/, (name: string) => tapButton(name));
 
   when(/^I switch "(.*)"$/, async (name: string) => {
     fireEvent.press(await screen.findByRole('switch', { name }));
   });
 
-  when(/^I type "(.*)" into "(.*)"$/, (text: string, label: string) => typeText(label, text));
-
-  when(/^I type my e-mail into "(.*)"$/, (label: string) => typeText(label, email));
+  when(/^I type my e-mail into "(.*)"$/, (label: string) => typeText(label, getEmail()));
 
   when(/^I type my password into "(.*)"$/, (label: string) => typeText(label, TEST_PASSWORD));
 
   when('I enter my e-mail and password', async () => {
     await screen.findByRole('button', { name: 'Tạo tài khoản' });
-    await typeText('E-mail', email);
+    await typeText('E-mail', getEmail());
     await typeText('Mật khẩu', TEST_PASSWORD);
   });
 
   when('I paste my e-mail with invisible characters', () =>
-    typeText('E-mail', addInvisibleCharacters(email)),
+    typeText('E-mail', addInvisibleCharacters(getEmail())),
   );
 
   when(/^I request a code with "(.*)"$/, async (buttonName: string) => {
-    app = await launchApp({ services });
-    await typeText('E-mail', email);
-    await tapButton(buttonName);
-    await tapButton('Gửi mã');
-    await app.waitForPathname('/code');
+    await openAppSignedOut();
+    await typeText('E-mail', getEmail());
+    await pressButton(buttonName);
+    await pressButton('Gửi mã');
+    await scenario.app.waitForPathname('/code');
   });
 
   when('I enter the mailed code', () => enterCode());
@@ -131,7 +93,7 @@ const actionSteps: StepDefinitions = ({ when }) => {
   );
 
   when("the code's attempts are used up", async () => {
-    const body = { email, code: createWrongCode(await readMailedCode()) };
+    const body = { email: getEmail(), code: createWrongCode(await readMailedCode()) };
     for (let attempt = 0; attempt < MAX_CODE_ATTEMPTS; attempt++) {
       await expect(verifyCode({ ...callAs(), body })).rejects.toThrow('invalid_code');
     }
@@ -144,61 +106,41 @@ const actionSteps: StepDefinitions = ({ when }) => {
       .mockImplementation(() => getRealTime() + Number(seconds) * 1000);
   });
 
-  when(/^my session is revoked as I tap "(.*)"$/, async (name: string) => {
+  when(/^my session is revoked as I press "(.*)"$/, async (name: string) => {
     const button = screen.getByRole('button', { name });
-    await signOut(callAs(session));
+    await signOut(callAs(scenario.session));
     fireEvent.press(button);
-  });
-};
-
-const outcomeSteps: StepDefinitions = ({ then }) => {
-  then(/^I am on "(.*)"$/, (expectedPathname: string) => app.waitForPathname(expectedPathname));
-
-  then(/^I see "(.*)"$/, async (text: string) => {
-    expect(await screen.findByText(text)).toBeOnTheScreen();
-  });
-
-  then(/^I see the error "(.*)"$/, async (code: keyof typeof errors) => {
-    expect(await screen.findByText(errors[code])).toBeOnTheScreen();
   });
 
   then('I see my e-mail', async () => {
-    expect(await screen.findByText(email)).toBeOnTheScreen();
+    expect(await screen.findByText(getEmail())).toBeOnTheScreen();
   });
 
   then('I see the resend countdown', async () => {
     expect(await screen.findByText(/^Gửi lại mã sau \d+ giây$/)).toBeOnTheScreen();
   });
 
-  then(/^there is no button "(.*)"$/, (name: string) => {
-    expect(screen.queryByRole('button', { name })).toBeNull();
-  });
-
   then(/^the field "(.*)" holds my e-mail$/, async (label: string) => {
-    await waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(email));
+    await waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(getEmail()));
   });
 
   then(/^the password "(.*)" signs me in$/, async (password: string) => {
-    const { data: actual } = await signIn({ ...callAs(), body: { email, password } });
-    expect(actual.user.id).toBe(session.user.id);
+    const { data: actual } = await signIn({ ...callAs(), body: { email: getEmail(), password } });
+    expect(actual.user.id).toBe(scenario.session.user.id);
   });
 
   then('my password no longer signs me in', async () => {
-    const body = { email, password: TEST_PASSWORD };
+    const body = { email: getEmail(), password: TEST_PASSWORD };
     await expect(signIn({ ...callAs(), body })).rejects.toThrow('invalid_credentials');
   });
 
-  then('the system settings open', () => {
-    expect(services.system.openSettingsCount).toBe(1);
-  });
-
   then("the dialer opens with the consultant's number", () => {
-    expect(services.system.openedUrls).toEqual([`tel:${config.consultantPhone}`]);
+    expect(scenario.services.system.openedUrls).toEqual([`tel:${config.consultantPhone}`]);
   });
 
   then(/^a mail to the consultant opens with the subject "(.*)"$/, (subject: string) => {
     const expected = `mailto:${config.consultantEmail}?subject=${encodeURIComponent(subject)}`;
-    expect(services.system.openedUrls).toEqual([expected]);
+    expect(scenario.services.system.openedUrls).toEqual([expected]);
   });
 
   then("the clipboard holds the consultant's e-mail", async () => {
@@ -206,7 +148,4 @@ const outcomeSteps: StepDefinitions = ({ then }) => {
   });
 };
 
-autoBindSteps(
-  [loadFeature('tests/__features__/account.feature')],
-  [setupSteps, actionSteps, outcomeSteps],
-);
+bindFeature('account', accountSteps);

@@ -1,68 +1,58 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { autoBindSteps, loadFeature, type StepDefinitions } from 'jest-cucumber';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import type { StepDefinitions } from 'jest-cucumber';
 
-import { listChats, listMessages, type Session } from '@/api/generated';
+import { listChats, listMessages } from '@/api/generated';
 import { useDraftStore } from '@/features/booking/draftStore';
 import { openNewChat } from '@/features/chat/openNewChat';
+import { errors } from '@/i18n/vi/errors';
 
-import { callAs, createAccount } from '../support/api';
-import { launchApp, type TestApp } from '../support/app';
+import { callAs } from '../support/api';
 import { createChatWith } from '../support/chats';
 import { setAirplaneMode } from '../support/device';
-import { scanSamplePhoto } from '../support/scans';
+import {
+  expectText,
+  findButton,
+  pressButton,
+  swipeToDelete,
+  typeText,
+} from '../support/interactions';
+import { openApp, scenario } from '../support/scenario';
+import { bindFeature } from '../support/sharedSteps';
 
-const findEnabledButton = (name: string | RegExp) =>
-  screen.findByRole('button', { name, disabled: false });
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await findEnabledButton(name));
-}
-
-async function typeMessage(text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText('Tin nhắn'), text);
-}
+const typeMessage = (text: string) => typeText('Tin nhắn', text);
 
 const chatSteps: StepDefinitions = ({ given, when, then }) => {
-  let session: Session;
-  let app: TestApp;
-  let scanId: string;
-
-  const listStoredChats = async () => (await listChats(callAs(session))).data.items;
-
-  given('I have an account', async () => {
-    session = await createAccount();
-  });
+  const listStoredChats = async () => (await listChats(callAs(scenario.session))).data.items;
 
   given('I have opened a new chat', async () => {
-    app = await launchApp({ session, url: '/chats' });
+    await openApp('/chats');
     await pressButton('Đặt câu hỏi');
   });
 
-  given('I have opened a new chat about a scan for Japan', async () => {
-    scanId = (await scanSamplePhoto(session, 'JP')).id;
-    app = await launchApp({ session, url: '/chats' });
-    await findEnabledButton('Đặt câu hỏi');
-    act(() => openNewChat({ scanId }));
+  given('I have opened a new chat about the scan', async () => {
+    await openApp('/chats');
+    await findButton('Đặt câu hỏi');
+    act(() => openNewChat({ scanId: scenario.scan.id }));
   });
 
   given(/^I asked "(.*)" on another phone$/, async (question: string) => {
-    await createChatWith(session, question);
+    await createChatWith(scenario.session, question);
   });
 
   given('I have seen the chats list', async () => {
-    app = await launchApp({ session, url: '/chats' });
+    await openApp('/chats');
     await waitFor(async () =>
       expect(await AsyncStorage.getAllKeys()).toContainEqual(expect.stringContaining('"messages"')),
     );
   });
 
   when(/^I attach (\d) of my photos$/, async (count: string) => {
-    const { photos } = app.services;
+    const { photos } = scenario.services;
     photos.gallerySelection = Array(Number(count)).fill(photos.gallerySelection[0]);
     await pressButton('Đính kèm ảnh');
     await pressButton('Chọn từ thư viện');
-    await findEnabledButton('Xem ảnh 1');
+    await findButton('Xem ảnh 1');
   });
 
   when(/^I send "(.*)"$/, async (text: string) => {
@@ -72,9 +62,9 @@ const chatSteps: StepDefinitions = ({ given, when, then }) => {
 
   when(/^the network drops as I send "(.*)"$/, async (text: string) => {
     await typeMessage(text);
-    fireEvent.press(await findEnabledButton('Gửi'));
+    await pressButton('Gửi');
     await setAirplaneMode(true);
-    await screen.findByText('Không kết nối được. Hãy kiểm tra mạng rồi thử lại.');
+    await expectText(errors.offline);
     await setAirplaneMode(false);
   });
 
@@ -82,22 +72,7 @@ const chatSteps: StepDefinitions = ({ given, when, then }) => {
     typeMessage('ệ'.normalize('NFD').repeat(Number(count))),
   );
 
-  when(/^I press "(.*)"$/, (name: string) => pressButton(name));
-
-  when('I restart the app on the chats list', () => app.restart('/chats'));
-
-  when('I restart the app in airplane mode', async () => {
-    await setAirplaneMode(true);
-    await app.restart('/chats');
-  });
-
-  when(/^I open the chat "(.*)"$/, (title: string) => pressButton(title));
-
-  when(/^I swipe to delete "(.*)"$/, async (title: string) => {
-    fireEvent(await findEnabledButton(title), 'accessibilityAction', {
-      nativeEvent: { actionName: 'Xoá' },
-    });
-  });
+  when(/^I swipe to delete "(.*)"$/, (title: string) => swipeToDelete(title));
 
   then('the sample reply arrives, for reference only', async () => {
     await screen.findByText('Đây là câu trả lời mẫu, không phải của mô hình AI thật.');
@@ -112,18 +87,10 @@ const chatSteps: StepDefinitions = ({ given, when, then }) => {
     );
   });
 
-  then(/^I see "(.*)"$/, async (text: string) => {
-    expect(await screen.findByText(text)).toBeOnTheScreen();
-  });
-
-  then(/^"(.*)" is disabled$/, async (name: string) => {
-    await waitFor(() => expect(screen.getByRole('button', { name })).toBeDisabled());
-  });
-
   then('the server holds one question and one reply', async () => {
     const chats = await listStoredChats();
     const pages = await Promise.all(
-      chats.map(({ id }) => listMessages({ ...callAs(session), path: { id } })),
+      chats.map(({ id }) => listMessages({ ...callAs(scenario.session), path: { id } })),
     );
     const actual = pages.flatMap(({ data }) => data.items.map(({ role }) => role));
     expect(actual).toEqual(['assistant', 'user']);
@@ -134,12 +101,12 @@ const chatSteps: StepDefinitions = ({ given, when, then }) => {
   });
 
   then('Booking opens with a quote for Japan and the scan', async () => {
-    await app.waitForPathname('/booking');
+    await scenario.app.waitForPathname('/booking');
     expect(useDraftStore.getState().draft).toMatchObject({
-      scanId,
+      scanId: scenario.scan.id,
       quote: { destination_code: 'JP' },
     });
   });
 };
 
-autoBindSteps([loadFeature('tests/__features__/chat.feature')], [chatSteps]);
+bindFeature('chat', chatSteps);

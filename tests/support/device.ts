@@ -7,6 +7,7 @@ const netInfoListeners = new Set<(state: NetInfoState) => void>();
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 const openRequests = new Set<XMLHttpRequest>();
 let isAirplaneModeOn = false;
+let isNetworkStalled = false;
 
 const createNetInfoState = (isConnected: boolean) =>
   ({ isConnected, isInternetReachable: isConnected }) as NetInfoState;
@@ -24,6 +25,7 @@ jest.mocked(AppState.addEventListener).mockImplementation((type, listener) => {
 
 const { send } = XMLHttpRequest.prototype;
 XMLHttpRequest.prototype.send = function (this: XMLHttpRequest, body) {
+  if (isNetworkStalled) return;
   openRequests.add(this);
   this.addEventListener('loadend', () => openRequests.delete(this));
   send.call(this, body);
@@ -33,6 +35,8 @@ XMLHttpRequest.prototype.send = function (this: XMLHttpRequest, body) {
 
 beforeEach(() => {
   isAirplaneModeOn = false;
+  isNetworkStalled = false;
+  AppState.currentState = 'active';
 });
 
 /** Makes NetInfo report a state, whatever the network really does. */
@@ -47,6 +51,11 @@ export async function setAirplaneMode(isOn: boolean): Promise<void> {
   isAirplaneModeOn = isOn;
   if (isOn) await act(async () => [...openRequests].forEach((request) => request.abort()));
   await reportNetInfoState(!isOn);
+}
+
+/** Leaves every later request of the test unanswered, while NetInfo still reports a connection. */
+export function stallNetwork(): void {
+  isNetworkStalled = true;
 }
 
 export async function setAppState(state: AppStateStatus): Promise<void> {
