@@ -196,8 +196,11 @@ Feature: Quote and booking
 
   Scenario: A double tap on the way to the review creates no order
     Given I have an order to a saved address
-    When I open its Rebook and tap twice where the footer button is
-    Then the second tap is ignored
+    When I open the order
+    And I press the button containing "Đặt lại"
+    And I double-tap the button that opens the review
+    Then the button "Xác nhận tạo đơn" is enabled
+    And no new order is created
 
   Scenario: A double tap on Confirm creates one order
     Given I have an order to a saved address

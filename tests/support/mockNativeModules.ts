@@ -28,8 +28,7 @@ jest.mock('expo-clipboard', () => {
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   const extra = {
-    // Port 0 refuses every connection, so a unit test reaches no server by accident.
-    apiBaseUrl: process.env.TEST_API_BASE_URL ?? 'http://127.0.0.1:0',
+    apiBaseUrl: process.env.TEST_API_BASE_URL,
     consultantPhone: '+842835550100',
     consultantEmail: 'tuvan@example.com',
     mapPlatforms: [],
@@ -48,6 +47,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 100 }),
   };
 });
+
+// Jest has no native views, and a sheet needs the native tag of its scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 // Hermes does not implement these constructors.
 for (const name of [
