@@ -168,8 +168,9 @@ describe('a streamed reply', () => {
     const { finishReply } = await openStreamingChat();
     finishReply('**Được gửi**');
     await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
         'Trợ lý trả lời: Được gửi',
+        { queue: true },
       ),
     );
   });
