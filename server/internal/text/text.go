@@ -10,7 +10,7 @@ import (
 
 // Clean returns value in NFC, without invisible characters or surrounding white space. Line breaks stay.
 func Clean(value string) string {
-	return strings.TrimSpace(norm.NFC.String(strings.Map(mapVisibleRune, value)))
+	return strings.TrimSpace(norm.NFC.String(removeStrayJoiners(strings.Map(mapVisibleRune, value))))
 }
 
 // CleanLine is Clean for a single-line field: each run of white space becomes one space.
@@ -18,11 +18,15 @@ func CleanLine(value string) string {
 	return strings.Join(strings.Fields(Clean(value)), " ")
 }
 
-const zeroWidthJoiner = '\u200d'
+const (
+	zeroWidthJoiner = '\u200d'
+
+	firstLatinMark, lastLatinMark = '\u0300', '\u036f'
+)
 
 func mapVisibleRune(r rune) rune {
 	switch {
-	case r == '\n' || r == zeroWidthJoiner: // The joiner is part of emoji and of Indic spelling.
+	case r == '\n' || r == zeroWidthJoiner:
 		return r
 	case r == '\r':
 		return -1
@@ -33,6 +37,24 @@ func mapVisibleRune(r rune) rune {
 	default:
 		return r
 	}
+}
+
+// removeStrayJoiners keeps a zero-width joiner only where it changes what is displayed:
+// in an emoji sequence, and after a letter or mark of a script such as Devanagari.
+func removeStrayJoiners(value string) string {
+	previous := ' '
+	return strings.Map(func(r rune) rune {
+		if r == zeroWidthJoiner && !canPrecedeJoiner(previous) {
+			return -1
+		}
+		previous = r
+		return r
+	}, value)
+}
+
+func canPrecedeJoiner(r rune) bool {
+	isLatin := r <= lastLatinMark || unicode.Is(unicode.Latin, r)
+	return !isLatin && unicode.In(r, unicode.Letter, unicode.Mark, unicode.So, unicode.Sk)
 }
 
 // letterReplacer covers the Latin letters that have no Unicode decomposition.
@@ -46,7 +68,7 @@ func Fold(value string) string {
 }
 
 func dropLatinMark(r rune) rune {
-	if r >= '\u0300' && r <= '\u036f' {
+	if r >= firstLatinMark && r <= lastLatinMark {
 		return -1
 	}
 	return r

@@ -13,6 +13,23 @@ func TestClean_RemovesInvisibleCharacters(t *testing.T) {
 	assert.Equal(t, "lan@example.com", text.Clean("\ufeff\u00a0lan@example\u200b.com "))
 }
 
+func TestClean_RemovesJoinersAroundLatinTextAndDigits(t *testing.T) {
+	for input, expected := range map[string]string{
+		"\u200d\u200d":                "",
+		"\u200dlan@example.com\u200d": "lan@example.com",
+		"021\u200d25\u200d":           "02125",
+		"thi\u0323\u200dt lợ\u200dn":  "thịt lợn",
+	} {
+		assert.Equal(t, expected, text.Clean(input), "%+q", input)
+	}
+}
+
+func TestClean_KeepsJoinersOfEmojiAndIndicText(t *testing.T) {
+	for _, expected := range []string{"👩🏽\u200d💻", "❤\ufe0f\u200d🔥", "क्\u200dष"} {
+		assert.Equal(t, expected, text.Clean(expected))
+	}
+}
+
 func TestClean_ComposesDiacritics(t *testing.T) {
 	assert.Equal(t, "thịt lợn", text.Clean(norm.NFD.String("thịt lợn")))
 }
