@@ -6,8 +6,10 @@ import (
 	"fmt"
 	"net/netip"
 	"net/url"
+	"time"
 
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/crypto/bcrypt"
 
 	"guixa/server/internal/account"
 	"guixa/server/internal/chat"
@@ -46,10 +48,39 @@ func (s Server) Validate() error {
 	if length := len(s.Account.JWTSecret); length < minJWTSecretLength {
 		failures = append(failures, fmt.Errorf("JWT_SECRET must have at least %d bytes, got %d", minJWTSecretLength, length))
 	}
-	if scheme := s.PublicBaseURL.Scheme; scheme != "http" && scheme != "https" {
-		failures = append(failures, fmt.Errorf("PUBLIC_BASE_URL must start with http:// or https://, got %q", &s.PublicBaseURL))
+	if cost := s.Account.BcryptCost; cost < bcrypt.MinCost || cost > bcrypt.MaxCost {
+		failures = append(failures, fmt.Errorf("BCRYPT_COST must be between %d and %d, got %d", bcrypt.MinCost, bcrypt.MaxCost, cost))
 	}
-	return errors.Join(failures...)
+	return errors.Join(append(failures,
+		validateBaseURL("PUBLIC_BASE_URL", s.PublicBaseURL.String()),
+		validateBaseURL("AI_BASE_URL", s.Model.BaseURL),
+		validatePositive("AI_FIRST_TOKEN_TIMEOUT", s.Model.FirstTokenTimeout),
+		validatePositive("AI_IDLE_TIMEOUT", s.Model.IdleTimeout),
+		validatePositive("AI_TOKEN_LIMIT", s.Model.TokenLimit),
+		validatePositive("SIGN_INS_PER_EMAIL_PER_HOUR", s.Account.SignInsPerEmail),
+		validatePositive("SIGN_INS_PER_IP_PER_HOUR", s.Account.SignInsPerIP),
+		validatePositive("CODES_PER_EMAIL_PER_HOUR", s.Account.CodesPerEmail),
+		validatePositive("CODES_PER_IP_PER_HOUR", s.Account.CodesPerIP),
+		validatePositive("SCANS_PER_USER_PER_HOUR", s.Scan.ScansPerUser),
+		validatePositive("MESSAGES_PER_USER_PER_HOUR", s.Chat.MessagesPerUser),
+		validatePositive("UPLOADS_PER_USER_PER_HOUR", s.Media.UploadsPerUser),
+	)...)
+}
+
+// validateBaseURL omits value from its error, because a URL can hold credentials.
+func validateBaseURL(name, value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || parsed.Host == "" || (parsed.Scheme != "http" && parsed.Scheme != "https") {
+		return fmt.Errorf("%s must start with http:// or https:// and a host", name)
+	}
+	return nil
+}
+
+func validatePositive[Number int | time.Duration](name string, value Number) error {
+	if value <= 0 {
+		return fmt.Errorf("%s must be greater than 0, got %v", name, value)
+	}
+	return nil
 }
 
 // Parse reads settings of type T from environment. The error names each missing or invalid variable.
