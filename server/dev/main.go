@@ -60,10 +60,13 @@ func serve(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return serveWithFakes(ctx, settings)
+	if err := settings.Validate(); err != nil {
+		return err
+	}
+	return serveSampleData(ctx, settings, environment)
 }
 
-func serveWithFakes(ctx context.Context, settings config.Server) error {
+func serveSampleData(ctx context.Context, settings config.Server, environment map[string]string) error {
 	pool, err := openDatabase(ctx, settings.Database)
 	if err != nil {
 		return err
@@ -84,6 +87,9 @@ func serveWithFakes(ctx context.Context, settings config.Server) error {
 		Pool: pool, Redis: redisClient, Mail: mailSender, Push: pushSender, Places: places, Now: time.Now,
 		// A line for every request would bury the codes and pushes that the fakes print.
 		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
+	}
+	if err := useConfiguredSenders(&adapters, environment); err != nil {
+		return err
 	}
 	if err := seedDatabase(ctx, settings, adapters); err != nil {
 		return fmt.Errorf("seed the dev database: %w", err)
