@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 
-	"guixa/server/dev/fake"
 	"guixa/server/internal/api"
 	"guixa/server/internal/testserver"
 )
@@ -22,22 +21,12 @@ const (
 // holdNextScan makes the model wait after the first of three items, until release is called.
 func (d deployment) holdNextScan() (release func()) {
 	const item = `{"name":"Áo len","item_kind":"clothing","category":"clothing","quantity":1,"verdict":"allowed","note":""}`
-	return d.holdNextAnswer(`{"items":[`+item, ","+item, ","+item+"]}")
+	return d.Model.EnqueueHeld(`{"items":[`+item, ","+item, ","+item+"]}")
 }
 
 // holdNextReply makes the model wait between replyPrefix and replySuffix, until release is called.
 func (d deployment) holdNextReply() (release func()) {
-	return d.holdNextAnswer(replyPrefix, replySuffix)
-}
-
-func (d deployment) holdNextAnswer(firstFragment string, heldFragments ...string) (release func()) {
-	released := make(chan struct{})
-	d.Model.Enqueue(fake.ModelAnswer{Fragments: []string{firstFragment}, Release: released, HeldFragments: heldFragments})
-	return func() { close(released) }
-}
-
-func getScan(client *testserver.Client, id uuid.UUID) api.CargoScan {
-	return testserver.Decode[api.CargoScan](client.Get("/scans/" + id.String()))
+	return d.Model.EnqueueHeld(replyPrefix, replySuffix)
 }
 
 // question is the first message of a new chat.
@@ -68,8 +57,8 @@ func TestKillDuringScan_FailsTheScanAndAllowsARetry(t *testing.T) {
 
 	d.Servers[0].Stop()
 
-	d.waitUntil("the scan has failed", func() bool { return getScan(sender[1], id).Status == api.ScanStatusFailed })
-	assert.Equal(t, api.ErrorCodeInterrupted, getScan(sender[1], id).ErrorCode)
+	testserver.WaitUntil(t, "the scan has failed", func() bool { return sender[1].GetScan(id).Status == api.ScanStatusFailed })
+	assert.Equal(t, api.ErrorCodeInterrupted, sender[1].GetScan(id).ErrorCode)
 	retried := testserver.DecodeEvent[api.CargoScan](sender[1].OpenScan(id, "JP").WaitForEvent("done"))
 	assert.Len(t, retried.Items, scanItemCount)
 }
@@ -84,7 +73,7 @@ func TestKillDuringReply_FailsTheReplyAndAllowsARetry(t *testing.T) {
 
 	d.Servers[0].Stop()
 
-	d.waitUntil("the reply has failed", func() bool { return question.getReply(sender[1]).Status == api.MessageStatusFailed })
+	testserver.WaitUntil(t, "the reply has failed", func() bool { return question.getReply(sender[1]).Status == api.MessageStatusFailed })
 	failed := question.getReply(sender[1])
 	assert.Equal(t, api.ErrorCodeInterrupted, failed.ErrorCode)
 	retried := testserver.DecodeEvent[api.Message](question.openReply(sender[1]).WaitForEvent("done"))

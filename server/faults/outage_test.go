@@ -40,7 +40,7 @@ func TestGatewayOutage_DeliversEachPushAfterwards(t *testing.T) {
 	d.newStaff()
 	d.Gorush.SetDown(true)
 	ids := d.newSender().createOrders()
-	d.waitUntil("the tasks have run out of retries", func() bool { return d.Gorush.CountRefusedRequests() > taskAttemptCount*len(ids) })
+	testserver.WaitUntil(t, "the tasks have run out of retries", func() bool { return d.Gorush.CountRefusedRequests() > taskAttemptCount*len(ids) })
 
 	d.Gorush.SetDown(false)
 

@@ -15,6 +15,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"guixa/server/internal/api"
+	"guixa/server/internal/testserver"
 )
 
 // assertOutageIsReported checks a read, a stream and both probes, all at once because each may wait for a timeout.
@@ -35,8 +36,8 @@ func (d deployment) assertOutageIsReported(sender user) {
 func (d deployment) waitForBookings(sender user, input api.OrderInput) {
 	d.t.Helper()
 	for _, client := range sender {
-		d.waitUntil("the server is ready", func() bool { return client.Get("/readyz").Status == http.StatusOK })
-		d.waitUntil("the server accepts a booking", func() bool { return client.Post("/orders", input).Status == http.StatusCreated })
+		testserver.WaitUntil(d.t, "the server is ready", func() bool { return client.Get("/readyz").Status == http.StatusOK })
+		testserver.WaitUntil(d.t, "the server accepts a booking", func() bool { return client.Post("/orders", input).Status == http.StatusCreated })
 	}
 }
 
@@ -95,7 +96,7 @@ func TestTerminatedConnections_FailBookingsOnlyWith503(t *testing.T) {
 		})
 	}
 
-	d.waitUntil("enough bookings were interrupted", func() bool {
+	testserver.WaitUntil(t, "enough bookings were interrupted", func() bool {
 		_, err := d.Pool.Exec(t.Context(),
 			"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE backend_type = 'client backend' AND pid <> pg_backend_pid()")
 		require.NoError(t, err)

@@ -14,7 +14,7 @@ import (
 	"guixa/server/internal/testserver"
 )
 
-func TestRedisRestartWithoutData_KeepsBookingAndDeliversEveryPush(t *testing.T) {
+func TestRedisRestartWithoutData_AcceptsBookingsAndDeliversEveryPush(t *testing.T) {
 	t.Parallel()
 	d := startDeployment(t)
 	d.newStaff()
@@ -22,7 +22,7 @@ func TestRedisRestartWithoutData_KeepsBookingAndDeliversEveryPush(t *testing.T) 
 	// The gateway refuses the first pushes, so that their tasks are in Redis when it loses its data.
 	d.Gorush.SetDown(true)
 	idsBefore := sender.createOrders()
-	d.waitUntil("a push was refused", func() bool { return d.Gorush.CountRefusedRequests() > 0 })
+	testserver.WaitUntil(t, "a push was refused", func() bool { return d.Gorush.CountRefusedRequests() > 0 })
 
 	d.Redis.Stop()
 	d.Gorush.SetDown(false)
@@ -33,7 +33,7 @@ func TestRedisRestartWithoutData_KeepsBookingAndDeliversEveryPush(t *testing.T) 
 	d.waitForPushes(slices.Concat(idsBefore, idsDuring, idsAfter))
 }
 
-func TestRedisStall_KeepsBookingAndDeliversEveryPush(t *testing.T) {
+func TestRedisStall_AcceptsBookingsAndDeliversEveryPush(t *testing.T) {
 	t.Parallel()
 	d := startDeployment(t)
 	d.newStaff()
@@ -62,7 +62,7 @@ func TestRedisRestart_ClosesLiveStreamsAndServesNewOnes(t *testing.T) {
 	events.WaitForEvent("order")
 }
 
-func TestRedisOutage_RefusesSignInsRatherThanLiftingTheirLimit(t *testing.T) {
+func TestRedisOutage_RefusesSignInsRatherThanDisablingTheirLimit(t *testing.T) {
 	t.Parallel()
 	d := startDeployment(t)
 	credentials := api.Credentials{Email: d.newSender()[0].User.Email, Password: testserver.Password}

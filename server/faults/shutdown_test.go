@@ -18,7 +18,7 @@ import (
 // startDrain sends SIGTERM to the first server, and waits until it takes no new request.
 func (d deployment) startDrain() {
 	require.NoError(d.t, d.Servers[0].SendSignal(syscall.SIGTERM))
-	d.waitUntil("the server refuses connections", func() bool {
+	testserver.WaitUntil(d.t, "the server refuses connections", func() bool {
 		_, err := d.sendRequest(d.newAnonymousUser(), 0, http.MethodGet, "/healthz", nil)
 		return err != nil
 	})

@@ -21,6 +21,9 @@ import (
 	"guixa/server/internal/testserver"
 )
 
+// partialRequestTimeout fails a test whose server never responds.
+const partialRequestTimeout = 2 * time.Minute
+
 // partialRequest is a POST to the first server, whose handler is waiting for the second half of the body.
 type partialRequest struct {
 	connection net.Conn
@@ -34,7 +37,7 @@ func (d deployment) startPartialRequest(caller user, path string, body testserve
 	connection, err := net.Dial("tcp", d.Servers[0].Address.String())
 	require.NoError(d.t, err)
 	d.t.Cleanup(func() { _ = connection.Close() })
-	require.NoError(d.t, connection.SetDeadline(time.Now().Add(recoveryTimeout)))
+	require.NoError(d.t, connection.SetDeadline(time.Now().Add(partialRequestTimeout)))
 	sentLength := len(body.Content) / 2
 	request := partialRequest{connection: connection, reader: bufio.NewReader(connection), remainder: body.Content[sentLength:], t: d.t}
 
@@ -105,6 +108,6 @@ func TestUnreadStreams_DelayNeitherTheirReplyNorOtherStreams(t *testing.T) {
 	sender[1].CreateOrder()
 
 	events.WaitForEvent("order")
-	d.waitUntil("the reply is stored", func() bool { return question.getReply(sender[1]).Status == api.MessageStatusDone })
+	testserver.WaitUntil(t, "the reply is stored", func() bool { return question.getReply(sender[1]).Status == api.MessageStatusDone })
 	assert.Equal(t, strings.Join(fragments, ""), question.getReply(sender[1]).Text)
 }

@@ -30,6 +30,14 @@ func (s *ModelServer) Enqueue(answers ...ModelAnswer) {
 	s.queue = append(s.queue, answers...)
 }
 
+// EnqueueHeld enqueues an answer that stalls between firstFragment and heldFragments until release is called.
+// release may be called more than once.
+func (s *ModelServer) EnqueueHeld(firstFragment string, heldFragments ...string) (release func()) {
+	released := make(chan struct{})
+	s.Enqueue(ModelAnswer{Fragments: []string{firstFragment}, Release: released, HeldFragments: heldFragments})
+	return sync.OnceFunc(func() { close(released) })
+}
+
 // ListRequests returns the latest requests, oldest first.
 func (s *ModelServer) ListRequests() []ModelRequest {
 	s.mutex.Lock()

@@ -37,7 +37,7 @@ func TestSignIn_LimitsConcurrentGuessesWithOrWithoutAccount(t *testing.T) {
 	}
 }
 
-func TestSignIn_SuccessDoesNotUseUpAddressLimit(t *testing.T) {
+func TestSignIn_SuccessResetsLimitPerEmail(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t, limitPasswordsPerEmail)
 	client := server.NewSender()
@@ -48,7 +48,7 @@ func TestSignIn_SuccessDoesNotUseUpAddressLimit(t *testing.T) {
 	}
 }
 
-func TestVerifyCode_LiftsPasswordLimit(t *testing.T) {
+func TestVerifyCode_ResetsPasswordLimit(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t, limitPasswordsPerEmail)
 	ownerEmail := newVerifiedSender(t, server).User.Email

@@ -51,7 +51,7 @@ func TestContext_MergesQuestionsAroundAFailedReply(t *testing.T) {
 	t.Parallel()
 	c := startConversation(t)
 	c.server.Model.Enqueue(fake.ModelAnswer{Fragments: []string{"Dở dang"}, IsCutOff: true})
-	waitForFailure(c.openReply(newMessage("Một")))
+	c.openReply(newMessage("Một")).WaitForFailure()
 
 	c.sendAndAnswer("Hai", "B")
 

@@ -80,7 +80,7 @@ func (s *Service) claimExchange(ctx context.Context, queries *chatdb.Queries, ch
 	if result.reply, err = queries.GetReply(ctx, input.ID); err != nil || result.reply.Status != api.MessageStatusFailed {
 		return result, err
 	}
-	if err := s.countAttempt(ctx, "messages", chat.UserID); err != nil {
+	if err := s.countAttempt(ctx, messageLimitName, chat.UserID); err != nil {
 		return result, err
 	}
 	result.isClaimed = true
@@ -94,7 +94,7 @@ func (s *Service) insertExchange(ctx context.Context, queries *chatdb.Queries, c
 	if input.Text == "" && len(input.ImagePaths) == 0 {
 		return result, problem.InvalidField("text", api.FieldErrorCodeRequired)
 	}
-	if err := s.countAttempt(ctx, "messages", chat.UserID); err != nil {
+	if err := s.countAttempt(ctx, messageLimitName, chat.UserID); err != nil {
 		return result, err
 	}
 

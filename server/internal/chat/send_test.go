@@ -5,7 +5,6 @@ import (
 	"strings"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -14,10 +13,6 @@ import (
 	"guixa/server/internal/api"
 	"guixa/server/internal/testserver"
 )
-
-func waitForFailure(stream *testserver.Stream) api.ErrorCode {
-	return testserver.DecodeEvent[api.StreamFailure](stream.WaitForEvent("failed")).Code
-}
 
 func joinDeltas(events []testserver.Event) string {
 	var joined strings.Builder
@@ -114,7 +109,7 @@ func TestSendMessage_FinishesAfterTheClientDisconnects(t *testing.T) {
 	stream.Disconnect()
 	release()
 
-	require.Eventually(t, func() bool { return c.listMessages()[0].Status == api.MessageStatusDone }, time.Minute, 20*time.Millisecond)
+	testserver.WaitUntil(t, "the reply is done", func() bool { return c.listMessages()[0].Status == api.MessageStatusDone })
 	assert.Equal(t, "Được gửi", c.listMessages()[0].Text)
 }
 
@@ -137,7 +132,7 @@ func TestSendMessage_FailsAStalledReplyAndKeepsItsText(t *testing.T) {
 	c := startConversation(t, testserver.WithSetting("AI_IDLE_TIMEOUT", "50ms"))
 	c.holdNextReply(t)
 
-	assert.Equal(t, api.ErrorCodeModelTimeout, waitForFailure(c.openReply(newMessage("Xin chào"))))
+	assert.Equal(t, api.ErrorCodeModelTimeout, c.openReply(newMessage("Xin chào")).WaitForFailure())
 	reply := c.listMessages()[0]
 	assert.Equal(t, api.MessageStatusFailed, reply.Status)
 	assert.Equal(t, "Được ", reply.Text)
@@ -148,13 +143,13 @@ func TestSendMessage_FailsAnEmptyReply(t *testing.T) {
 	c := startConversation(t)
 	c.server.Model.Enqueue(fake.ModelAnswer{Fragments: []string{"<think>", "Hmm</think>\n"}})
 
-	assert.Equal(t, api.ErrorCodeModelIncomplete, waitForFailure(c.openReply(newMessage("Xin chào"))))
+	assert.Equal(t, api.ErrorCodeModelIncomplete, c.openReply(newMessage("Xin chào")).WaitForFailure())
 }
 
 func TestSendMessage_ConcurrentRetriesDuplicateNothing(t *testing.T) {
 	t.Parallel()
 	c, input := startConversation(t), newMessage("Xin chào "+fake.FailingMarker)
-	waitForFailure(c.openReply(input))
+	c.openReply(input).WaitForFailure()
 	failed := c.listMessages()[0]
 	c.server.Model.Enqueue(fake.ModelAnswer{Fragments: []string{"Chào bạn"}})
 
@@ -173,7 +168,7 @@ func TestSendMessage_ConcurrentRetriesDuplicateNothing(t *testing.T) {
 func TestSendMessage_RetriesWithOnlyTheID(t *testing.T) {
 	t.Parallel()
 	c, input := startConversation(t), newMessage("Xin chào "+fake.FailingMarker)
-	waitForFailure(c.openReply(input))
+	c.openReply(input).WaitForFailure()
 
 	c.openReply(api.MessageInput{ID: input.ID}).WaitForEvent("done")
 

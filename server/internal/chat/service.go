@@ -27,6 +27,9 @@ import (
 	"guixa/server/internal/scan"
 )
 
+// The names of the two rate limits that MessagesPerUser sets.
+const chatLimitName, messageLimitName = "chats", "messages"
+
 // emptyRetention is how long a chat may wait for its first message.
 const emptyRetention = 24 * time.Hour
 
@@ -65,7 +68,7 @@ func NewService(deps Dependencies) *Service {
 
 // Create starts a chat, or returns the one that already has input's id.
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, input api.ChatInput) (api.Chat, error) {
-	if err := s.countAttempt(ctx, "chats", userID); err != nil {
+	if err := s.countAttempt(ctx, chatLimitName, userID); err != nil {
 		return api.Chat{}, err
 	}
 	if input.ID == uuid.Nil {

@@ -75,7 +75,7 @@ func TestTools_FailTheReplyOnAMalformedCallAndKeepTheHistory(t *testing.T) {
 	} {
 		c.server.Model.Enqueue(answer)
 
-		assert.Equal(t, api.ErrorCodeModelIncomplete, waitForFailure(c.openReply(newMessage("Gửi hàng"))), answer.ToolCalls)
+		assert.Equal(t, api.ErrorCodeModelIncomplete, c.openReply(newMessage("Gửi hàng")).WaitForFailure(), answer.ToolCalls)
 	}
 	assert.Contains(t, c.listMessages(), earlier)
 }
@@ -85,7 +85,7 @@ func TestTools_AreWithdrawnAfterThreeRounds(t *testing.T) {
 	c := startConversation(t)
 	c.server.Model.Enqueue(slices.Repeat([]fake.ModelAnswer{newToolCall("check_customs", `{"destination_code":"JP","goods":"trà"}`)}, 9)...)
 
-	assert.Equal(t, api.ErrorCodeModelIncomplete, waitForFailure(c.openReply(newMessage("Gửi trà"))))
+	assert.Equal(t, api.ErrorCodeModelIncomplete, c.openReply(newMessage("Gửi trà")).WaitForFailure())
 	assert.Len(t, c.server.Model.ListRequests(), 4)
 	assert.Empty(t, c.getLastModelRequest().Tools)
 }

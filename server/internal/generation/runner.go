@@ -105,7 +105,7 @@ func (r *run[Output]) generateWithCheckpoints(ctx context.Context) error {
 			}
 			return err
 		case <-checkpoints.C:
-			// The next checkpoint makes up for one that cannot reach the database.
+			// The next checkpoint replaces one that cannot reach the database.
 			if isCurrent, err := r.save(ctx, r.getSnapshot()); err == nil && !isCurrent {
 				cancel(errSuperseded)
 			}

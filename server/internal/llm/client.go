@@ -68,7 +68,7 @@ func (c *Client) Stream(ctx context.Context, request Request, onText func(fragme
 	timeout := time.AfterFunc(c.config.FirstTokenTimeout, func() { cancel(errTimeout) })
 	defer timeout.Stop()
 
-	stream := c.completions.NewStreaming(ctx, request.toParams(c.config.Model), option.WithHeader("X-Client-Request-Id", request.ID))
+	stream := c.completions.NewStreaming(ctx, request.buildParams(c.config.Model), option.WithHeader("X-Client-Request-Id", request.ID))
 	defer stream.Close()
 	answer := completion{onText: onText}
 	for stream.Next() {

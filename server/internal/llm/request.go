@@ -73,7 +73,7 @@ func NewToolMessage(call ToolCall, result string) Message {
 	return openai.ToolMessage(result, call.ID)
 }
 
-func (r Request) toParams(model string) openai.ChatCompletionNewParams {
+func (r Request) buildParams(model string) openai.ChatCompletionNewParams {
 	params := openai.ChatCompletionNewParams{
 		Model:    model,
 		Messages: append([]Message{openai.SystemMessage(r.SystemPrompt)}, r.Messages...),

@@ -16,7 +16,7 @@ func readValidHeader(t *testing.T, content []byte) header {
 	return result
 }
 
-func TestReadHeader_WeighsEachEncoding(t *testing.T) {
+func TestReadHeader_EstimatesBytesPerPixelOfEachEncoding(t *testing.T) {
 	t.Parallel()
 	photo := encodePhoto(t, 8, 8)
 	interlaced := encodeTransparentPNG(t)

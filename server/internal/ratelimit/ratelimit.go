@@ -34,7 +34,7 @@ func NewLimiter(client *redis.Client) *Limiter {
 }
 
 // CountAttempt records one attempt by subject, or refuses it.
-// It also refuses while Redis is down, so that an outage does not lift the limit.
+// It also refuses while Redis is down, so that an outage does not disable the limit.
 func (l *Limiter) CountAttempt(ctx context.Context, limit Limit, subject string) error {
 	result, err := l.limiter.Allow(ctx, buildKey(limit, subject), redis_rate.PerHour(limit.PerHour))
 	if err != nil {
@@ -50,7 +50,7 @@ func (l *Limiter) CountAttempt(ctx context.Context, limit Limit, subject string)
 	return nil
 }
 
-// ResetAttempts forgets the attempts of subject.
+// ResetAttempts deletes the counter of subject.
 func (l *Limiter) ResetAttempts(ctx context.Context, limit Limit, subject string) error {
 	if err := l.limiter.Reset(ctx, buildKey(limit, subject)); err != nil {
 		return wrapStoreError(err)

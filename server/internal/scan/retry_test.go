@@ -4,7 +4,6 @@ import (
 	"net/http"
 	"sync"
 	"testing"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
@@ -32,8 +31,8 @@ func TestCreateScan_FinishesAfterTheClientDisconnects(t *testing.T) {
 	stream.Disconnect()
 	release()
 
-	require.Eventually(t, func() bool { return getScan(client, id).Status == api.ScanStatusDone }, time.Minute, 20*time.Millisecond)
-	assert.Len(t, getScan(client, id).Items, 2)
+	testserver.WaitUntil(t, "the scan is done", func() bool { return client.GetScan(id).Status == api.ScanStatusDone })
+	assert.Len(t, client.GetScan(id).Items, 2)
 }
 
 func TestCreateScan_ReplaysAFinishedScanWithoutTheModel(t *testing.T) {
@@ -64,12 +63,12 @@ func TestCreateScan_ReplaysARunningScanFromItsStart(t *testing.T) {
 func TestCreateScan_RestartsAFailedScanOnItsStoredImage(t *testing.T) {
 	t.Parallel()
 	client, id := testserver.Start(t).NewSender(), uuid.New()
-	waitForFailure(client.OpenScan(id, fake.FailingDestination))
-	failed := getScan(client, id)
+	client.OpenScan(id, fake.FailingDestination).WaitForFailure()
+	failed := client.GetScan(id)
 
 	client.OpenStream(http.MethodPost, "/scans", newBodyWithoutImage(id.String(), fake.FailingDestination)).WaitForEvent("done")
 
-	actual := getScan(client, id)
+	actual := client.GetScan(id)
 	assert.Equal(t, failed.ImagePath, actual.ImagePath)
 	assert.Len(t, actual.Items, 3)
 	assert.Empty(t, actual.ErrorCode)
@@ -79,7 +78,7 @@ func TestCreateScan_RestartsOnceForConcurrentRetries(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	client, id := server.NewSender(), uuid.New()
-	waitForFailure(client.OpenScan(id, fake.FailingDestination))
+	client.OpenScan(id, fake.FailingDestination).WaitForFailure()
 
 	var retries sync.WaitGroup
 	for range 8 {
@@ -114,8 +113,8 @@ func TestCreateScan_StaleAttemptDoesNotOverwriteARetry(t *testing.T) {
 
 	release()
 
-	assert.Equal(t, api.ErrorCodeInterrupted, waitForFailure(stale))
-	assert.Empty(t, getScan(client, id).Items)
+	assert.Equal(t, api.ErrorCodeInterrupted, stale.WaitForFailure())
+	assert.Empty(t, client.GetScan(id).Items)
 }
 
 func TestFailInterrupted_FailsOnlyScansWhoseLeaseExpired(t *testing.T) {
@@ -129,6 +128,6 @@ func TestFailInterrupted_FailsOnlyScansWhoseLeaseExpired(t *testing.T) {
 
 	require.NoError(t, server.Services.Scans.FailInterrupted(t.Context()))
 
-	assert.Equal(t, api.ErrorCodeInterrupted, getScan(client, crashed.ID).ErrorCode)
-	assert.Equal(t, api.ScanStatusAnalysing, getScan(client, runningID).Status)
+	assert.Equal(t, api.ErrorCodeInterrupted, client.GetScan(crashed.ID).ErrorCode)
+	assert.Equal(t, api.ScanStatusAnalysing, client.GetScan(runningID).Status)
 }

@@ -3,7 +3,6 @@ package scan_test
 import (
 	"fmt"
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -21,10 +20,6 @@ const (
 	answerEnd   = `]}`
 )
 
-func getScan(client *testserver.Client, id uuid.UUID) api.CargoScan {
-	return testserver.Decode[api.CargoScan](client.Get("/scans/" + id.String()))
-}
-
 func listEventNames(events []testserver.Event) []string {
 	var names []string
 	for _, event := range events {
@@ -33,17 +28,9 @@ func listEventNames(events []testserver.Event) []string {
 	return names
 }
 
-func waitForFailure(stream *testserver.Stream) api.ErrorCode {
-	return testserver.DecodeEvent[api.StreamFailure](stream.WaitForEvent("failed")).Code
-}
-
 // holdAfterFirstItem makes the next scan wait between its two items until release is called.
 func holdAfterFirstItem(t *testing.T, server *testserver.Server) (release func()) {
-	released := make(chan struct{})
-	server.Model.Enqueue(fake.ModelAnswer{
-		Fragments: []string{answerStart + shirtItem}, Release: released, HeldFragments: []string{"," + shirtItem + answerEnd},
-	})
-	release = sync.OnceFunc(func() { close(released) })
+	release = server.Model.EnqueueHeld(answerStart+shirtItem, ","+shirtItem+answerEnd)
 	t.Cleanup(release)
 	return release
 }
@@ -55,7 +42,7 @@ func TestCreateScan_StreamsEachItemAndThenTheStoredScan(t *testing.T) {
 	events := client.OpenScan(id, "JP").ReadAll()
 
 	require.Equal(t, []string{"started", "item", "item", "item", "done"}, listEventNames(events))
-	stored := getScan(client, id)
+	stored := client.GetScan(id)
 	assert.Equal(t, stored, testserver.DecodeEvent[api.CargoScan](events[4]))
 	assert.Equal(t, stored.Items[0], testserver.DecodeEvent[api.ScanItem](events[1]))
 	assert.True(t, stored.HasProhibited)
@@ -123,8 +110,8 @@ func TestCreateScan_FailsOnUnusableModelOutput(t *testing.T) {
 		server.Model.Enqueue(testCase.answer)
 		id := uuid.New()
 
-		assert.Equal(t, testCase.expected, waitForFailure(client.OpenScan(id, "JP")), testCase.name)
-		stored := getScan(client, id)
+		assert.Equal(t, testCase.expected, client.OpenScan(id, "JP").WaitForFailure(), testCase.name)
+		stored := client.GetScan(id)
 		assert.Equal(t, api.ScanStatusFailed, stored.Status, testCase.name)
 		assert.Equal(t, testCase.expected, stored.ErrorCode, testCase.name)
 	}

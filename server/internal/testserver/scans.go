@@ -28,3 +28,9 @@ func (c *Client) CreateScan(destinationCode string) api.CargoScan {
 	c.t.Helper()
 	return DecodeEvent[api.CargoScan](c.OpenScan(uuid.New(), destinationCode).WaitForEvent("done"))
 }
+
+// GetScan returns one of the Client's own scans.
+func (c *Client) GetScan(id uuid.UUID) api.CargoScan {
+	c.t.Helper()
+	return Decode[api.CargoScan](c.Get("/scans/" + id.String()))
+}

@@ -12,6 +12,8 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/require"
+
+	"guixa/server/internal/api"
 )
 
 // streamTimeout fails a test whose expected event never arrives.
@@ -78,6 +80,12 @@ func (s *Stream) WaitForEvent(name string) Event {
 			return event
 		}
 	}
+}
+
+// WaitForFailure skips to the failed event, and returns its code.
+func (s *Stream) WaitForFailure() api.ErrorCode {
+	s.t.Helper()
+	return DecodeEvent[api.StreamFailure](s.WaitForEvent("failed")).Code
 }
 
 // ReadAll returns the remaining events, once the server has ended the stream.

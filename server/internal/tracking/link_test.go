@@ -93,7 +93,7 @@ func TestTrackingLink_SelectsTheLanguage(t *testing.T) {
 	}
 }
 
-func TestTrackingLink_KeepsItsTokenFromOtherSites(t *testing.T) {
+func TestTrackingLink_SendsHeadersThatPreventTokenLeaks(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	owner := server.NewSender()

@@ -77,7 +77,7 @@ func TestPage_ListsMilestones(t *testing.T) {
 	}
 }
 
-func TestPage_HeadlinesTheDeliveryDates(t *testing.T) {
+func TestPage_ShowsTheDeliveryDatesInItsHeadline(t *testing.T) {
 	t.Parallel()
 	for _, testCase := range []struct {
 		status   api.OrderStatus

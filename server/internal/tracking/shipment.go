@@ -54,12 +54,12 @@ func buildLocation(address api.Address, language api.Language) location {
 }
 
 func buildHeadline(order api.Order, language api.Language) string {
-	words := getLabels(language)
+	pageLabels := getLabels(language)
 	if deliveredAt, isDelivered := findFirstEventTime(order, api.OrderStatusDelivered); isDelivered && order.Status == api.OrderStatusDelivered {
-		return fmt.Sprintf(words.deliveredFormat, deliveredAt.Format(words.dateLayout))
+		return fmt.Sprintf(pageLabels.deliveredFormat, deliveredAt.Format(pageLabels.dateLayout))
 	}
 	if dates := order.ExpectedDelivery; !dates.From.IsZero() && order.Status != api.OrderStatusCancelled {
-		return fmt.Sprintf(words.expectedFormat, formatDateRange(dates.From.Time, dates.To.Time, words.dateLayout))
+		return fmt.Sprintf(pageLabels.expectedFormat, formatDateRange(dates.From.Time, dates.To.Time, pageLabels.dateLayout))
 	}
 	return locale.DescribeStatus(order.Status, language)
 }

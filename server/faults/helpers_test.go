@@ -23,10 +23,7 @@ import (
 
 const (
 	serverCount = 2
-	// recoveryTimeout is several times the longest lease plus the interval of the periodic tasks.
-	recoveryTimeout = 2 * time.Minute
-	pollInterval    = 100 * time.Millisecond
-	// responseTimeout is well below the 30 s after which the app gives up.
+	// responseTimeout is well below the 30 s after which the app times out.
 	responseTimeout = 20 * time.Second
 )
 
@@ -116,26 +113,13 @@ func (u user) createOrders() (ids []uuid.UUID) {
 // waitForPushes waits until the gateway has delivered a push for each order.
 func (d deployment) waitForPushes(orderIDs []uuid.UUID) {
 	d.t.Helper()
-	d.waitUntil("each order has a push", func() bool {
+	testserver.WaitUntil(d.t, "each order has a push", func() bool {
 		isPushed := map[uuid.UUID]bool{}
 		for _, push := range d.Gorush.ListDelivered() {
 			isPushed[push.Data.Body.OrderID] = true
 		}
 		return !slices.ContainsFunc(orderIDs, func(id uuid.UUID) bool { return !isPushed[id] })
 	})
-}
-
-// waitUntil calls isTrue on the test's goroutine, where it may use require.
-func (d deployment) waitUntil(condition string, isTrue func() bool) {
-	d.t.Helper()
-	timeout, ticks := time.After(recoveryTimeout), time.Tick(pollInterval)
-	for !isTrue() {
-		select {
-		case <-ticks:
-		case <-timeout:
-			d.t.Fatalf("timed out after %v waiting until %s", recoveryTimeout, condition)
-		}
-	}
 }
 
 var concurrentClient = &http.Client{Timeout: responseTimeout, Transport: &http.Transport{MaxIdleConnsPerHost: 64}}

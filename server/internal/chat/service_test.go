@@ -3,7 +3,6 @@ package chat_test
 import (
 	"net/http"
 	"path/filepath"
-	"sync"
 	"testing"
 	"time"
 
@@ -61,9 +60,7 @@ func (c conversation) getLastModelRequest() fake.ModelRequest {
 
 // holdNextReply makes the next reply wait between "Được " and "gửi" until release is called.
 func (c conversation) holdNextReply(t *testing.T) (release func()) {
-	released := make(chan struct{})
-	c.server.Model.Enqueue(fake.ModelAnswer{Fragments: []string{"Được "}, Release: released, HeldFragments: []string{"gửi"}})
-	release = sync.OnceFunc(func() { close(released) })
+	release = c.server.Model.EnqueueHeld("Được ", "gửi")
 	t.Cleanup(release)
 	return release
 }
@@ -185,7 +182,7 @@ func TestDeleteChat_EndsItsStreamingReply(t *testing.T) {
 
 	c.client.Delete(c.getPath()).RequireSuccess()
 
-	assert.Equal(t, api.ErrorCodeInterrupted, waitForFailure(stream))
+	assert.Equal(t, api.ErrorCodeInterrupted, stream.WaitForFailure())
 }
 
 func TestDeleteAccount_RemovesScansChatsAndImages(t *testing.T) {
