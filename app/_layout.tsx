@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { ErrorScreen } from '@/components/ui/ErrorScreen';
+import { CrashScreen } from '@/components/ui/CrashScreen';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScreenBannerContext } from '@/components/ui/ScreenBannerContext';
 import { SheetUnderlay } from '@/components/ui/SheetUnderlay';
@@ -20,7 +20,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { probeServer, useIsOffline } from '@/features/connectivity/connectivity';
 import { queryClient } from '@/features/query/queryClient';
 import { useSession } from '@/features/session/session';
-import { useAppStartup } from '@/features/session/useAppStartup';
+import { useAppStartup } from '@/features/startup/useAppStartup';
 import { useNavigationTheme } from '@/theme/navigationTheme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -28,7 +28,7 @@ void SplashScreen.preventAutoHideAsync();
 const offlineBanner = <OfflineBanner onRetry={probeServer} />;
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
-  return <ErrorScreen retry={retry} />;
+  return <CrashScreen retry={retry} />;
 }
 
 export default function RootLayout() {

@@ -6,6 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
 import { photos } from '@/device/adapters/photos';
+import { system } from '@/device/adapters/system';
 import type { HtmlDocument, Services } from '@/device/services';
 
 import { createFakeServices } from './fakes/services';
@@ -34,6 +35,11 @@ const services: Services = {
   ...fakeServices,
   // The real picker works in a browser, as its file chooser.
   photos: { ...fakeServices.photos, pickFromGallery: photos.pickFromGallery },
+  // A browser opens web pages, but may have no dialer or mail app.
+  system: {
+    ...fakeServices.system,
+    openUrl: (url) => (url.startsWith('http') ? system : fakeServices.system).openUrl(url),
+  },
   documents: { print: openInNewTab, sharePdf: openInNewTab },
 };
 

@@ -3,9 +3,9 @@ import { Redirect, Stack } from 'expo-router';
 import { showNotificationBanner } from '@/components/notifications/showNotificationBanner';
 import { usePushRegistration } from '@/features/notifications/pushPermission';
 import { useLiveUpdates } from '@/features/notifications/useLiveUpdates';
-import { useOfflineWarmUp } from '@/features/query/useOfflineWarmUp';
 import { useCurrentUser } from '@/features/session/session';
 import { useProfileSync } from '@/features/session/useProfileSync';
+import { useOfflinePrefetch } from '@/features/startup/useOfflinePrefetch';
 
 // A screen opened by a deep link has the tabs beneath it, so Back leads Home.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -14,7 +14,7 @@ export default function AppLayout() {
   const user = useCurrentUser();
   const hasProfile = user.full_name !== '';
   useProfileSync();
-  useOfflineWarmUp();
+  useOfflinePrefetch();
   usePushRegistration();
   useLiveUpdates(showNotificationBanner);
 

@@ -14,7 +14,7 @@ import { playHaptic } from '@/components/ui/haptics';
 import { showToast } from '@/components/ui/Toast';
 import { createDraft, setDraft, useDraftStore } from '@/features/booking/draftStore';
 import type { ConfirmCallbacks } from '@/features/booking/useConfirmBooking';
-import { openOrder } from '@/features/orders/openOrder';
+import { openOrder } from '@/features/orders/orderNavigation';
 import { translateError } from '@/i18n/translateError';
 
 const STEP_VIEWS = {

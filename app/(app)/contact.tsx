@@ -4,12 +4,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { IntroHero } from '@/components/auth/IntroHero';
 import { ContactCard } from '@/components/contact/ContactCard';
+import { IntroHero } from '@/components/ui/IntroHero';
 import { Screen } from '@/components/ui/Screen';
 import { config } from '@/config';
-import { formatPhone } from '@/domain/formatPhone';
-import { removeWhitespace } from '@/domain/text';
+import { buildMailtoUrl, buildTelUrl } from '@/domain/contactUrls';
+import { formatPhone } from '@/domain/format/formatPhone';
 
 // A link can carry any text, and only an order code belongs on the screen and in the subject.
 const orderCodeSchema = z.string().regex(/^UC-\d{6}-\d{4,9}$/);
@@ -30,14 +30,14 @@ export default function ContactScreen() {
         channel="phone"
         icon={Phone}
         text={formatPhone(consultantPhone)}
-        url={`tel:${removeWhitespace(consultantPhone)}`}
+        url={buildTelUrl(consultantPhone)}
       />
       <ContactCard
         channel="email"
         variant="secondary"
         icon={Mail}
         text={consultantEmail}
-        url={`mailto:${consultantEmail}?subject=${encodeURIComponent(subject)}`}
+        url={buildMailtoUrl(consultantEmail, subject)}
       />
     </Screen>
   );

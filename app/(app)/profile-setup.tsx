@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { IntroHero } from '@/components/auth/IntroHero';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { EmailVerification } from '@/components/profile/EmailVerification';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { SignOutButton } from '@/components/profile/SignOutButton';
 import { playHaptic } from '@/components/ui/haptics';
+import { IntroHero } from '@/components/ui/IntroHero';
 import { Screen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { useProfileForm } from '@/features/profile/useProfileForm';
 import { useCurrentUser } from '@/features/session/session';
 

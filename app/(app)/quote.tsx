@@ -11,7 +11,7 @@ import { QuoteResult } from '@/components/quote/QuoteResult';
 import { useScrollToResult } from '@/components/quote/useScrollToResult';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
-import { EMPTY_PARCEL_VALUES } from '@/domain/parcelForm';
+import { EMPTY_PARCEL_VALUES } from '@/domain/booking/parcelForm';
 import { bookQuote } from '@/features/booking/startBooking';
 import { useDestinations } from '@/features/destinations/useDestinations';
 import { useQuoteForm } from '@/features/quote/useQuoteForm';

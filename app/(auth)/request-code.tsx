@@ -2,11 +2,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '@/components/auth/CredentialFields';
-import { IntroHero } from '@/components/auth/IntroHero';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Card } from '@/components/ui/Card';
+import { IntroHero } from '@/components/ui/IntroHero';
 import { Screen } from '@/components/ui/Screen';
-import { emailFormSchema } from '@/domain/accountForms';
+import { SubmitButton } from '@/components/ui/SubmitButton';
+import { emailFormSchema } from '@/domain/account/accountForms';
 import { codePurposeSchema } from '@/features/auth/authentication';
 import { sendCode } from '@/features/auth/codeRequests';
 import { saveEmailDraft, useEmailDraft } from '@/features/auth/useEmailDraft';

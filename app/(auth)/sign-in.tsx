@@ -5,24 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
 import { PromptLink } from '@/components/auth/PromptLink';
 import { SignInHero } from '@/components/auth/SignInHero';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
-import { credentialsFormSchema } from '@/domain/accountForms';
 import { signInWithPassword } from '@/features/auth/authentication';
-import { saveEmailDraft, useEmailDraft } from '@/features/auth/useEmailDraft';
-import { useApiForm } from '@/features/forms/useApiForm';
+import { useCredentialsForm } from '@/features/auth/useCredentialsForm';
+import { saveEmailDraft } from '@/features/auth/useEmailDraft';
 
 export default function SignInScreen() {
   const { t } = useTranslation('auth');
-  const apiForm = useApiForm({
-    schema: credentialsFormSchema,
-    defaultValues: { email: '', password: '' },
-    onSubmit: signInWithPassword,
-  });
+  const apiForm = useCredentialsForm(signInWithPassword);
   const { form, submit } = apiForm;
-  useEmailDraft(form);
 
   return (
     <Screen hero={<SignInHero />}>

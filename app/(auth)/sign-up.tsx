@@ -2,25 +2,19 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField, PasswordField } from '@/components/auth/CredentialFields';
-import { IntroHero } from '@/components/auth/IntroHero';
 import { PromptLink } from '@/components/auth/PromptLink';
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { Card } from '@/components/ui/Card';
+import { IntroHero } from '@/components/ui/IntroHero';
 import { Screen } from '@/components/ui/Screen';
-import { credentialsFormSchema } from '@/domain/accountForms';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { signUpWithPassword } from '@/features/auth/authentication';
-import { saveEmailDraft, useEmailDraft } from '@/features/auth/useEmailDraft';
-import { useApiForm } from '@/features/forms/useApiForm';
+import { useCredentialsForm } from '@/features/auth/useCredentialsForm';
+import { saveEmailDraft } from '@/features/auth/useEmailDraft';
 
 export default function SignUpScreen() {
   const { t } = useTranslation('auth');
-  const apiForm = useApiForm({
-    schema: credentialsFormSchema,
-    defaultValues: { email: '', password: '' },
-    onSubmit: signUpWithPassword,
-  });
+  const apiForm = useCredentialsForm(signUpWithPassword);
   const { form, submit } = apiForm;
-  useEmailDraft(form);
 
   return (
     <Screen

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { BookingDraft } from '@/domain/bookingDraft';
-import { toGoodsValues } from '@/domain/goodsForm';
-import { toParcelValues } from '@/domain/parcelForm';
+import type { BookingDraft } from '@/domain/booking/bookingDraft';
+import { toGoodsValues } from '@/domain/booking/goodsForm';
+import { toParcelValues } from '@/domain/booking/parcelForm';
 
 import {
   createAccount,

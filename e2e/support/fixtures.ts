@@ -5,8 +5,7 @@ import {
   type Page,
 } from '@playwright/test';
 
-import type { ErrorCode, Problem, Session } from '@/api/generated';
-import type { Language } from '@/domain/language';
+import type { ErrorCode, Language, Problem, Session } from '@/api/generated';
 
 export interface OpenAppOptions extends BrowserContextOptions {
   /** Without a session the app opens signed out. */

@@ -1,15 +1,13 @@
 import { AxiosError, isAxiosError } from 'axios';
 import { z } from 'zod';
 
+import { type FieldError, fieldErrorSchema } from '@/domain/fieldError';
+
 // Codes are plain strings here, so that a newer server's code still reaches the user as a failure.
 const problemSchema = z.object({
   code: z.string(),
-  field_errors: z
-    .array(z.object({ field: z.string(), code: z.string(), limit: z.number().optional() }))
-    .default([]),
+  field_errors: z.array(fieldErrorSchema).default([]),
 });
-
-type FieldError = z.infer<typeof problemSchema>['field_errors'][number];
 
 /**
  * Any failed API call. `code` is the server's problem code, or one that the app assigns:

@@ -1,5 +1,6 @@
+import type { Language } from '@/api/generated';
+
 import countries from '../../assets/countries/names.json';
-import type { Language } from './language';
 import { foldAccents } from './text';
 
 export const ORIGIN_COUNTRY_CODE = 'VN';

@@ -1,4 +1,4 @@
-import { formatDecimalInput, formatVnd } from '@/domain/formatNumber';
+import { formatDecimalInput, formatVnd } from '@/domain/format/formatNumber';
 import { createNumberSchema, parseDecimal, parseVnd, parseWeightKg } from '@/domain/parseNumber';
 
 import { createRandomInteger } from '../../tests/support/createRandomInteger';

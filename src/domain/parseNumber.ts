@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { cleanText } from './text';
 
 export type NumberErrorCode = 'required' | 'invalid_number' | 'ambiguous_number';
-export type ParsedNumber = { ok: true; value: number } | { ok: false; code: NumberErrorCode };
+type ParsedNumber = { ok: true; value: number } | { ok: false; code: NumberErrorCode };
 
 /** Fifteen digits are exact in a double. */
 const MAX_DIGIT_COUNT = 15;

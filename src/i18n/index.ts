@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import type { Language } from '@/domain/language';
+import type { Language } from '@/api/generated';
 
 import { en } from './en';
 import { vi } from './vi';

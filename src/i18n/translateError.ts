@@ -1,6 +1,6 @@
 import type { FieldError } from 'react-hook-form';
 
-import { formatNumber } from '@/domain/formatNumber';
+import { formatNumber } from '@/domain/format/formatNumber';
 
 import { getLanguage, i18n } from '.';
 import { common } from './vi/common';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Language } from '@/domain/language';
+import type { Language } from '@/api/generated';
 
 import { getLanguage } from '.';
 

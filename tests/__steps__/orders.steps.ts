@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getOrder } from '@/api/generated';
 import { PaginatedList } from '@/components/ui/PaginatedList';
-import type { BookingStep } from '@/domain/bookingDraft';
+import type { BookingStep } from '@/domain/booking/bookingDraft';
 import { createDraft, setDraft } from '@/features/booking/draftStore';
 import { getOrderListQuery } from '@/features/orders/orderQueries';
 import { queryClient } from '@/features/query/queryClient';

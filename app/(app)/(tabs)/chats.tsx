@@ -12,7 +12,7 @@ import { PaginatedList } from '@/components/ui/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { openNewChat } from '@/features/chat/openNewChat';
-import { useChatList, type ListedChat } from '@/features/chat/useChatList';
+import { type ListedChat, useChatList } from '@/features/chat/useChatList';
 
 function openChat({ id, isNew, scan_id }: ListedChat): void {
   router.navigate({
@@ -47,7 +47,6 @@ export default function ChatsScreen() {
               {
                 label: t('common:actions.delete'),
                 icon: Trash,
-                isDestructive: true,
                 onPress: () => setDeletion({ chat, isOpen: true }),
               },
             ]}

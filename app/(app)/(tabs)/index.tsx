@@ -15,7 +15,7 @@ import { getDayPeriod } from '@/domain/dayPeriod';
 import { openBooking } from '@/features/booking/startBooking';
 import { openNewChat } from '@/features/chat/openNewChat';
 import { useUnreadCount } from '@/features/notifications/inbox';
-import { openOrder } from '@/features/orders/openOrder';
+import { openOrder } from '@/features/orders/orderNavigation';
 import { useOrderList } from '@/features/orders/useOrderList';
 import { useCurrentUser } from '@/features/session/session';
 

@@ -4,17 +4,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Order, OrderStatus } from '@/api/generated';
-import { DebouncedSearchField } from '@/components/orders/DebouncedSearchField';
 import { NoOrders } from '@/components/orders/NoOrders';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { OrderListSkeleton } from '@/components/orders/OrderListSkeleton';
 import { StatusFilterChips } from '@/components/orders/StatusFilterChips';
+import { DebouncedSearchField } from '@/components/ui/DebouncedSearchField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { PaginatedList } from '@/components/ui/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
 import { openBooking } from '@/features/booking/startBooking';
-import { openOrder } from '@/features/orders/openOrder';
+import { openOrder } from '@/features/orders/orderNavigation';
 import { setLastVisibleOrderIndex } from '@/features/orders/orderQueries';
 import { useOrderList } from '@/features/orders/useOrderList';
 

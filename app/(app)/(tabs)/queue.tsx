@@ -2,25 +2,25 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Order, OrderStatus } from '@/api/generated';
-import { DebouncedSearchField } from '@/components/orders/DebouncedSearchField';
+import type { OrderStatus } from '@/api/generated';
 import { QueueCard } from '@/components/staff/QueueCard';
 import { StaffMenu } from '@/components/staff/StaffMenu';
 import { StatusCounts } from '@/components/staff/StatusCounts';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { DebouncedSearchField } from '@/components/ui/DebouncedSearchField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PaginatedList } from '@/components/ui/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { groupQueue, type QueueRow } from '@/domain/queue';
+import { groupQueue, type QueueRow } from '@/domain/staff/queue';
 import { useDestinations } from '@/features/destinations/useDestinations';
+import { openStaffOrder } from '@/features/orders/orderNavigation';
 import { refetchStaffOrders, useOrderCounts, useQueue } from '@/features/staff/staffOrders';
-import { useCurrentTime } from '@/features/staff/useCurrentTime';
+import { useCurrentTime } from '@/features/timers/useCurrentTime';
 
 const getRowKey = (row: QueueRow) => (typeof row === 'string' ? row : row.id);
 const getRowType = (row: QueueRow) => typeof row;
-const openOrder = ({ id }: Order) => router.navigate(`/staff/orders/${id}`);
 
 export default function QueueScreen() {
   const { t } = useTranslation(['staff', 'common', 'orders']);
@@ -79,7 +79,7 @@ export default function QueueScreen() {
           typeof item === 'string' ? (
             <SectionHeader title={t(`queue.section.${item}`)} />
           ) : (
-            <QueueCard order={item} nowMs={nowMs} onOpen={openOrder} />
+            <QueueCard order={item} nowMs={nowMs} onOpen={openStaffOrder} />
           )
         }
         empty={

@@ -2,10 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SavedAddressEditor } from '@/components/addresses/SavedAddressEditor';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
-import { SkeletonCards } from '@/components/ui/Skeleton';
+import { PendingScreen } from '@/components/ui/PendingScreen';
 import { updateSavedAddress, useSavedAddress } from '@/features/addresses/savedAddresses';
 
 export default function EditAddressScreen() {
@@ -24,22 +21,18 @@ export default function EditAddressScreen() {
     );
   }
 
-  function renderPlaceholder() {
-    if (isLoading) return <SkeletonCards />;
-    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
-    return (
-      <EmptyState
-        mood="concerned"
-        title={t('editor.missingTitle')}
-        message={t('editor.missingMessage')}
-        action={{ label: t('editor.showList'), onPress: () => router.dismissTo('/addresses') }}
-      />
-    );
-  }
-
   return (
-    <Screen title={t('editor.editTitle')} onBack={router.back}>
-      {renderPlaceholder()}
-    </Screen>
+    <PendingScreen
+      title={t('editor.editTitle')}
+      query={{ error: isLoading ? null : error, refetch }}
+      notFound={
+        !isLoading &&
+        !error && {
+          title: t('editor.missingTitle'),
+          message: t('editor.missingMessage'),
+          action: { label: t('editor.showList'), onPress: () => router.dismissTo('/addresses') },
+        }
+      }
+    />
   );
 }

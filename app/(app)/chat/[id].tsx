@@ -21,6 +21,7 @@ import { bookQuote } from '@/features/booking/startBooking';
 import { openNewChat } from '@/features/chat/openNewChat';
 import { useChat } from '@/features/chat/useChat';
 import { useIsOffline } from '@/features/connectivity/connectivity';
+import { openScan } from '@/features/scan/scanNavigation';
 
 const paramsSchema = z.object({
   id: zUuid,
@@ -84,9 +85,7 @@ function ChatScreen({ id, is_new, scan_id, text }: z.infer<typeof paramsSchema>)
         <ChatFeed
           items={items}
           query={messagesQuery}
-          header={
-            scan && <ScanRow scan={scan} onPress={() => router.navigate(`/scan/${scan.id}`)} />
-          }
+          header={scan && <ScanRow scan={scan} onPress={() => openScan(scan.id)} />}
           onViewImage={setViewedImage}
           onBook={handleBook}
         />

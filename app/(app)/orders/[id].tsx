@@ -11,11 +11,11 @@ import { OrderDetails } from '@/components/orders/OrderDetails';
 import { OrderSkeleton } from '@/components/orders/OrderSkeleton';
 import { ShareOrderButton } from '@/components/orders/ShareOrderButton';
 import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
+import { PendingScreen } from '@/components/ui/PendingScreen';
 import { Screen } from '@/components/ui/Screen';
 import { rebookOrder } from '@/features/booking/startBooking';
 import { getOrderQuery } from '@/features/orders/orderQueries';
+import { openScan } from '@/features/scan/scanNavigation';
 
 const paramsSchema = z.object({ id: zUuid.catch('') });
 
@@ -24,25 +24,21 @@ export default function OrderScreen() {
   const { id } = paramsSchema.parse(useLocalSearchParams());
   const { data: order, error, refetch } = useQuery({ ...getOrderQuery(id), enabled: id !== '' });
 
-  function renderPlaceholder() {
-    if (id === '' || (error && toApiError(error).code === 'not_found')) {
-      return (
-        <EmptyState
-          mood="concerned"
-          title={t('notFound.title')}
-          message={t('notFound.message')}
-          action={{ label: t('notFound.action'), onPress: () => router.dismissTo('/orders') }}
-        />
-      );
-    }
-    return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <OrderSkeleton />;
-  }
-
   if (!order) {
+    const isMissing = id === '' || (error !== null && toApiError(error).code === 'not_found');
     return (
-      <Screen title={t('detailTitle')} onBack={router.back}>
-        {renderPlaceholder()}
-      </Screen>
+      <PendingScreen
+        title={t('detailTitle')}
+        query={{ error, refetch }}
+        skeleton={<OrderSkeleton />}
+        notFound={
+          isMissing && {
+            title: t('notFound.title'),
+            message: t('notFound.message'),
+            action: { label: t('notFound.action'), onPress: () => router.dismissTo('/orders') },
+          }
+        }
+      />
     );
   }
 
@@ -59,7 +55,7 @@ export default function OrderScreen() {
         <OrderActions order={order} onRebook={() => rebookOrder(order)} onContact={openContact} />
       }
     >
-      <OrderDetails order={order} onOpenScan={(scanId) => router.navigate(`/scan/${scanId}`)} />
+      <OrderDetails order={order} onOpenScan={openScan} />
       {order.can_cancel && (
         <Button variant="secondary" icon={Headset} label={t('contact')} onPress={openContact} />
       )}

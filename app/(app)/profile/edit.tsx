@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '@/components/auth/SubmitButton';
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Banner } from '@/components/ui/Banner';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import { useProfileForm } from '@/features/profile/useProfileForm';
 import { useCurrentUser } from '@/features/session/session';

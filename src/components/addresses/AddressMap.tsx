@@ -9,7 +9,7 @@ import { RowContent } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/device/services';
 import { getCountryName } from '@/domain/country';
-import { formatLocality, formatStreet, type Location } from '@/domain/formatAddress';
+import { formatLocality, formatStreet, type Location } from '@/domain/format/formatAddress';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { MapIllustration } from './MapIllustration';

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { toAddress } from '@/domain/addressForm';
+import { toAddress } from '@/domain/addresses/addressForm';
 import type { AddressBinding } from '@/features/addresses/bindAddress';
 
 import { AddressMap } from './AddressMap';

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { RowContent } from '@/components/ui/ListRow';
 import { showToast } from '@/components/ui/Toast';
-import { formatAddress } from '@/domain/formatAddress';
+import { formatAddress } from '@/domain/format/formatAddress';
 import { useDeleteAddress } from '@/features/addresses/savedAddresses';
 
 interface DeleteAddressSheetProps {

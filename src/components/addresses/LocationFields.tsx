@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { CountryField } from '@/components/country/CountryField';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { NO_COORDINATES } from '@/domain/addressForm';
+import { NO_COORDINATES } from '@/domain/addresses/addressForm';
 import type { AddressBinding } from '@/features/addresses/bindAddress';
 import { useDestinations } from '@/features/destinations/useDestinations';
 import { translateFieldError } from '@/i18n/translateError';

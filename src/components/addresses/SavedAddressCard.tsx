@@ -14,7 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
-import { formatAddress, formatLocality, formatStreet } from '@/domain/formatAddress';
+import { formatAddress, formatLocality, formatStreet } from '@/domain/format/formatAddress';
 import { useLanguage } from '@/i18n/useLanguage';
 
 interface SavedAddressCardProps {
@@ -35,7 +35,6 @@ export function SavedAddressCard(props: SavedAddressCardProps) {
   const deleteAction = {
     label: t('common:actions.delete'),
     icon: Trash,
-    isDestructive: true,
     onPress: onDelete,
   };
 

@@ -2,20 +2,17 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { AddressInput, SavedAddress } from '@/api/generated';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
-import { savedAddressFormSchema, toAddressValues } from '@/domain/addressForm';
+import { savedAddressFormSchema, toAddressValues } from '@/domain/addresses/addressForm';
 import { bindAddress } from '@/features/addresses/bindAddress';
-import { useIsOffline } from '@/features/connectivity/connectivity';
 import { useApiForm } from '@/features/forms/useApiForm';
-import { translateError } from '@/i18n/translateError';
 
 import { AddressPreview } from './AddressPreview';
 import { ContactFields } from './ContactFields';
@@ -31,8 +28,7 @@ interface SavedAddressEditorProps {
 /** The screen that adds or edits a saved address. It returns to the list after a save. */
 export function SavedAddressEditor({ title, savedAddress, onSave }: SavedAddressEditorProps) {
   const { t } = useTranslation('addresses');
-  const isOffline = useIsOffline();
-  const { form, submit, isSubmitting, formErrorCode } = useApiForm({
+  const apiForm = useApiForm({
     schema: savedAddressFormSchema,
     defaultValues: { ...toAddressValues(savedAddress), label: savedAddress?.label ?? '' },
     async onSubmit(input) {
@@ -42,6 +38,7 @@ export function SavedAddressEditor({ title, savedAddress, onSave }: SavedAddress
       router.dismissTo('/addresses');
     },
   });
+  const { form, isSubmitting } = apiForm;
   const { isDirty, isSubmitSuccessful } = form.formState;
   const address = bindAddress(form);
 
@@ -49,17 +46,7 @@ export function SavedAddressEditor({ title, savedAddress, onSave }: SavedAddress
     <Screen
       title={title}
       onBack={router.back}
-      footer={
-        <>
-          {formErrorCode && <Banner tone="danger" message={translateError(formErrorCode)} />}
-          <Button
-            label={t('editor.save')}
-            onPress={submit}
-            isLoading={isSubmitting}
-            isDisabled={isOffline}
-          />
-        </>
-      }
+      footer={<SubmitButton label={t('editor.save')} apiForm={apiForm} />}
     >
       <PasteAddressBar address={address} />
       <SectionHeader title={t('editor.location')} />

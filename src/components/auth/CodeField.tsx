@@ -1,10 +1,10 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { type Ref, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Field, FieldBox, type FieldProps } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
-import { CODE_LENGTH, parseCodeInput } from '@/domain/accountForms';
+import { CODE_LENGTH, parseCodeInput } from '@/domain/account/accountForms';
 
 // iOS sends no touches to a view whose opacity is 0.01 or less.
 const HIDDEN_INPUT_STYLE = { color: 'transparent', opacity: 0.02 };

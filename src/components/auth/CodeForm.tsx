@@ -6,15 +6,15 @@ import { View } from 'react-native';
 import type { CodeInput } from '@/api/generated';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
-import { CODE_LENGTH, codeFormSchema } from '@/domain/accountForms';
+import { CODE_LENGTH, codeFormSchema } from '@/domain/account/accountForms';
 import { useResendCountdown } from '@/features/auth/codeRequests';
 import { useApiForm } from '@/features/forms/useApiForm';
 import { translateError, translateFieldError } from '@/i18n/translateError';
 
 import { CodeField } from './CodeField';
-import { SubmitButton } from './SubmitButton';
 
 interface CodeFormProps {
   email: string;

@@ -6,14 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { playHaptic } from '@/components/ui/haptics';
+import { IntroHero } from '@/components/ui/IntroHero';
 import { Screen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
-import { passwordFormSchema } from '@/domain/accountForms';
+import { passwordFormSchema } from '@/domain/account/accountForms';
 import { useApiForm } from '@/features/forms/useApiForm';
 
 import { PasswordField } from './CredentialFields';
-import { IntroHero } from './IntroHero';
-import { SubmitButton } from './SubmitButton';
 
 interface PasswordEditorProps {
   title: string;

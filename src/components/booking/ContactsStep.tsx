@@ -10,12 +10,12 @@ import { Divider } from '@/components/ui/Divider';
 import { RowContent } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { addressFormSchema, toAddressValues } from '@/domain/addressForm';
-import { formatAddress, formatLocality } from '@/domain/formatAddress';
-import { formatPhone } from '@/domain/formatPhone';
+import { addressFormSchema, toAddressValues } from '@/domain/addresses/addressForm';
+import { formatAddress, formatLocality } from '@/domain/format/formatAddress';
+import { formatPhone } from '@/domain/format/formatPhone';
 import { useContactsStep } from '@/features/booking/useAddressSteps';
 
-import { ContinueButton, StepScreen, type StepProps } from './StepScreen';
+import { ContinueButton, type StepProps, StepScreen } from './StepScreen';
 import { SummaryRow } from './SummaryRow';
 
 export function ContactsStep({ initialDraft }: StepProps) {

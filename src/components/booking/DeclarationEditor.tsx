@@ -18,13 +18,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { formatVnd } from '@/domain/formatNumber';
 import {
   buildMissingLines,
   calculateTypedValue,
-  EMPTY_DECLARATION_LINE,
   type DeclarationLineValues,
-} from '@/domain/goodsForm';
+  EMPTY_DECLARATION_LINE,
+} from '@/domain/booking/goodsForm';
+import { formatVnd } from '@/domain/format/formatNumber';
 import type { GoodsForm } from '@/features/booking/useGoodsStep';
 import { useLanguage } from '@/i18n/useLanguage';
 

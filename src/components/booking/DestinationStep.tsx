@@ -6,12 +6,12 @@ import { PasteAddressBar } from '@/components/addresses/PasteAddressBar';
 import { Flag } from '@/components/country/Flag';
 import { Banner } from '@/components/ui/Banner';
 import { Chip } from '@/components/ui/Chip';
-import { toAddressValues } from '@/domain/addressForm';
+import { toAddressValues } from '@/domain/addresses/addressForm';
 import { useSavedAddresses } from '@/features/addresses/savedAddresses';
 import { useDraftStore } from '@/features/booking/draftStore';
 import { useDestinationStep } from '@/features/booking/useAddressSteps';
 
-import { ContinueButton, StepScreen, type StepProps } from './StepScreen';
+import { ContinueButton, type StepProps, StepScreen } from './StepScreen';
 
 export function DestinationStep({ initialDraft }: StepProps) {
   const { t } = useTranslation('booking');

@@ -11,14 +11,14 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { getCountryName } from '@/domain/country';
-import { countVerdict } from '@/domain/verdicts';
+import { countVerdict } from '@/domain/customs/verdicts';
 import { updateDraft } from '@/features/booking/draftStore';
 import { useGoodsStep } from '@/features/booking/useGoodsStep';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { DeclarationEditor } from './DeclarationEditor';
 import { ScanLink } from './ScanLink';
-import { ContinueButton, StepScreen, type StepProps } from './StepScreen';
+import { ContinueButton, type StepProps, StepScreen } from './StepScreen';
 
 export function GoodsStep({ initialDraft }: StepProps) {
   const { t } = useTranslation('booking');

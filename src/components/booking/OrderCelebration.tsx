@@ -25,14 +25,14 @@ interface OrderCelebrationProps {
   onFinish: () => void;
 }
 
-/** A short scene between Confirm and the new order. */
+/** The success animation between Confirm and the new order. */
 export function OrderCelebration({ orderCode, onFinish }: OrderCelebrationProps) {
   const { t } = useTranslation('booking');
   const isMotionReduced = useReducedMotion();
-  const finishScene = useEffectEvent(onFinish);
+  const reportFinish = useEffectEvent(onFinish);
 
   useEffect(() => {
-    const timer = setTimeout(() => finishScene(), DURATION_MS);
+    const timer = setTimeout(() => reportFinish(), DURATION_MS);
     return () => clearTimeout(timer);
   }, []);
 

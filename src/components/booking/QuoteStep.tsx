@@ -10,13 +10,13 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { RowContent } from '@/components/ui/ListRow';
-import { getSelectedOption } from '@/domain/bookingDraft';
+import { getSelectedOption } from '@/domain/booking/bookingDraft';
 import { getCountryName } from '@/domain/country';
 import { completeStep, updateDraft } from '@/features/booking/draftStore';
 import { useQuoteStep } from '@/features/booking/useQuoteStep';
 import { useLanguage } from '@/i18n/useLanguage';
 
-import { ContinueButton, StepScreen, type StepProps } from './StepScreen';
+import { ContinueButton, type StepProps, StepScreen } from './StepScreen';
 
 export function QuoteStep({ initialDraft }: StepProps) {
   const { t } = useTranslation('booking');

@@ -9,7 +9,7 @@ import { getCountryName } from '@/domain/country';
 import { setDraft, useDraftStore } from '@/features/booking/draftStore';
 import { useLanguage } from '@/i18n/useLanguage';
 
-/** Asks before a quote or a Rebook takes the place of an unfinished booking. */
+/** Asks before a quote or a Rebook replaces an unfinished booking. */
 export function ReplaceDraftSheet() {
   const { t } = useTranslation('booking');
   const language = useLanguage();

@@ -5,7 +5,7 @@ import type { Address, QuoteOption } from '@/api/generated';
 import { OrderRoute } from '@/components/orders/OrderRoute';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
-import { formatVnd } from '@/domain/formatNumber';
+import { formatVnd } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
 
 interface ReviewHeroProps {

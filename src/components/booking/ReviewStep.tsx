@@ -3,44 +3,40 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
 import Send from 'lucide-react-native/icons/send';
 import User from 'lucide-react-native/icons/user';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CheckedItemCard } from '@/components/customs/CheckedItemCard';
 import { ProhibitedBanner } from '@/components/customs/ProhibitedBanner';
+import { formatTransitDays } from '@/components/shipping/formatTransitDays';
 import { modeAppearances } from '@/components/shipping/modeAppearances';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
-import { buildOrderInput, getSelectedOption, type BookingDraft } from '@/domain/bookingDraft';
+import {
+  type BookingDraft,
+  buildOrderInput,
+  getSelectedOption,
+} from '@/domain/booking/bookingDraft';
 import { getCountryName } from '@/domain/country';
-import { calculateDeclaredValue } from '@/domain/declaration';
-import { formatAddress, formatLocality } from '@/domain/formatAddress';
-import { formatRange, formatVnd, formatWeightKg } from '@/domain/formatNumber';
-import { formatPhone } from '@/domain/formatPhone';
+import { formatAddress, formatLocality, formatStreet } from '@/domain/format/formatAddress';
+import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
+import { formatPhone } from '@/domain/format/formatPhone';
+import { calculateDeclaredValue } from '@/domain/orders/declaration';
 import { editStep, useDraftStore } from '@/features/booking/draftStore';
-import { useConfirmBooking, type ConfirmCallbacks } from '@/features/booking/useConfirmBooking';
-import { useGoodsCheck } from '@/features/booking/useGoodsStep';
+import { type ConfirmCallbacks, useConfirmBooking } from '@/features/booking/useConfirmBooking';
+import { useGoodsCheck } from '@/features/booking/useGoodsCheck';
 import { useIsOffline } from '@/features/connectivity/connectivity';
+import { useHasElapsed } from '@/features/timers/useHasElapsed';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { ReviewHero } from './ReviewHero';
-import { StepScreen, type StepProps } from './StepScreen';
+import { type StepProps, StepScreen } from './StepScreen';
 import { SummaryRow } from './SummaryRow';
 
 /** Confirm appears where Continue was, so it ignores the second tap of a slow double tap. */
 const CONFIRM_DELAY_MS = 700;
-
-function useHasElapsed(delayMs: number): boolean {
-  const [hasElapsed, setHasElapsed] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasElapsed(true), delayMs);
-    return () => clearTimeout(timer);
-  }, [delayMs]);
-  return hasElapsed;
-}
 
 export function ReviewStep({ initialDraft, ...callbacks }: StepProps & ConfirmCallbacks) {
   const { t } = useTranslation('booking');
@@ -48,7 +44,7 @@ export function ReviewStep({ initialDraft, ...callbacks }: StepProps & ConfirmCa
   const isOffline = useIsOffline();
   const isConfirmEnabled = useHasElapsed(CONFIRM_DELAY_MS);
   const draft = useDraftStore((state) => state.draft) ?? initialDraft;
-  const { confirm, isPending, errorCode, previousPriceVnd } = useConfirmBooking(callbacks);
+  const { confirmBooking, isPending, errorCode, previousPriceVnd } = useConfirmBooking(callbacks);
   const { sender, receiver, goods, scanId } = draft;
   const check = useGoodsCheck(receiver.country_code, goods.goods_description, scanId);
   const prohibitedItems = check.items.filter(({ verdict }) => verdict === 'prohibited');
@@ -71,7 +67,7 @@ export function ReviewStep({ initialDraft, ...callbacks }: StepProps & ConfirmCa
       )}
       <Button
         label={t('review.confirm')}
-        onPress={confirm}
+        onPress={confirmBooking}
         isLoading={isPending}
         isDisabled={isOffline || !isConfirmEnabled}
       />
@@ -101,7 +97,7 @@ function PartiesCard({ draft: { sender, receiver, saveAddress } }: { draft: Book
       <SummaryRow
         leading={<IconTile icon={MapPin} />}
         overline={t('review.address')}
-        title={[receiver.line, receiver.line2].filter(Boolean).join(', ')}
+        title={formatStreet(receiver)}
         details={[
           `${formatLocality(receiver)}, ${getCountryName(receiver.country_code, language)}`,
           saveAddress && t('review.addressIsSaved'),
@@ -152,12 +148,7 @@ function ShipmentCard({ draft }: { draft: BookingDraft }) {
           <SummaryRow
             leading={<IconTile {...modeAppearances[option.mode]} />}
             overline={t('review.service')}
-            title={[
-              t(`common:mode.${option.mode}`),
-              t('common:transitDays', {
-                range: formatRange(option.transit_min, option.transit_max),
-              }),
-            ].join(' · ')}
+            title={[t(`common:mode.${option.mode}`), formatTransitDays(option)].join(' · ')}
             details={[
               t('review.parcel', {
                 count: quote.packages,

@@ -63,19 +63,19 @@ export function ScanLink({ destinationCode, isLinked, scan, onChange }: ScanLink
         </ListCard>
       )}
       <Sheet isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} title={t('scan.link')}>
-        <RecentScans destinationCode={destinationCode} onSelect={selectScan} />
+        <LinkableScans destinationCode={destinationCode} onSelect={selectScan} />
       </Sheet>
     </>
   );
 }
 
-interface RecentScansProps {
+interface LinkableScansProps {
   destinationCode: string;
   onSelect: (scanId: string) => void;
 }
 
 /** Only the newest page is offered: an older scan shows a parcel that has already left. */
-function RecentScans({ destinationCode, onSelect }: RecentScansProps) {
+function LinkableScans({ destinationCode, onSelect }: LinkableScansProps) {
   const { t } = useTranslation('booking');
   const country = getCountryName(destinationCode, useLanguage());
   const { data, error, refetch } = useScanList(destinationCode);

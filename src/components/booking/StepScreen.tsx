@@ -1,6 +1,6 @@
 import { router, Stack, useFocusEffect } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useState, type ComponentProps } from 'react';
+import { type ComponentProps, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen } from '@/components/ui/Screen';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { BOOKING_STEPS, type BookingDraft, type BookingStep } from '@/domain/bookingDraft';
+import { BOOKING_STEPS, type BookingDraft, type BookingStep } from '@/domain/booking/bookingDraft';
 import { goToPreviousStep, setDraft, useDraftStore } from '@/features/booking/draftStore';
 import { translateError } from '@/i18n/translateError';
 

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Photo } from '@/device/services';
-import { MAX_MESSAGE_IMAGES } from '@/domain/chatMessage';
+import { MAX_MESSAGE_IMAGES } from '@/domain/chat/chatMessage';
 
 interface AttachButtonProps {
   isDisabled: boolean;

@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
 const QUESTION_WIDTHS = ['68%', '48%'] as const;
 
 export function ChatSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3 pt-1.5">
+    <SkeletonGroup className="pt-1.5">
       {QUESTION_WIDTHS.map((width) => (
         <View key={width} className="items-end gap-3">
           <Skeleton width={width} height={44} radius={18} />
@@ -23,6 +21,6 @@ export function ChatSkeleton() {
           </View>
         </View>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { formatListTime } from '@/domain/formatDate';
+import { formatListTime } from '@/domain/format/formatDate';
 import type { ListedChat } from '@/features/chat/useChatList';
 import { useLanguage } from '@/i18n/useLanguage';
 

@@ -11,8 +11,12 @@ import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/components/ui/Toast';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { getMessageLength, MAX_MESSAGE_LENGTH, normalizeMessageText } from '@/domain/chatMessage';
-import { formatNumber } from '@/domain/formatNumber';
+import {
+  getMessageLength,
+  MAX_MESSAGE_LENGTH,
+  normalizeMessageText,
+} from '@/domain/chat/chatMessage';
+import { formatNumber } from '@/domain/format/formatNumber';
 import { cleanText } from '@/domain/text';
 import { useAttachments } from '@/features/chat/useAttachments';
 import { useLanguage } from '@/i18n/useLanguage';

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
-import { listVisibleBlocks, parseMarkdown } from '@/domain/markdown';
+import { listVisibleBlocks, parseMarkdown } from '@/domain/chat/markdown';
 
 import { MarkdownText } from './MarkdownText';
 

@@ -1,11 +1,10 @@
 import type { MarkedToken, Token } from 'marked';
-import { Fragment, type ComponentProps, type ReactNode } from 'react';
+import { type ComponentProps, Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
-import { useServices } from '@/device/services';
-import { narrowTokens } from '@/domain/markdown';
+import { useOpenUrl } from '@/components/ui/useOpenUrl';
+import { narrowTokens } from '@/domain/chat/markdown';
 import { getSiteName } from '@/domain/webUrl';
 
 type Font = Pick<ComponentProps<typeof Text>, 'variant' | 'weight' | 'color'>;
@@ -65,14 +64,9 @@ function Span({ tokens, font, ...textProps }: SpanProps) {
 
 function Link({ url, tokens, font }: { url: string; tokens: Token[]; font: Font }) {
   const { t } = useTranslation();
-  const { system } = useServices();
+  const openUrl = useOpenUrl();
   const site = getSiteName(url);
   if (!site) return renderTokens(tokens, font);
-  const failureMessage = t('rule.openFailed', { site });
-
-  async function openLink() {
-    if (!(await system.openUrl(url))) showToast({ tone: 'danger', message: failureMessage });
-  }
 
   return (
     <Span
@@ -80,7 +74,7 @@ function Link({ url, tokens, font }: { url: string; tokens: Token[]; font: Font 
       tokens={tokens}
       font={{ ...font, color: 'primary' }}
       style={{ textDecorationLine: 'underline' }}
-      onPress={openLink}
+      onPress={() => openUrl(url, t('rule.openFailed', { site }))}
     />
   );
 }

@@ -8,12 +8,12 @@ import { Icon } from '@/components/ui/Icon';
 import { Mascot, type MascotMood } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { closeBoldMarker, toPlainText } from '@/domain/markdown';
+import { closeBoldMarker, toPlainText } from '@/domain/chat/markdown';
 import { requestReply, useLiveReplies } from '@/features/chat/replyStream';
 
 import { FailureNotice } from './FailureNotice';
 import { Markdown } from './Markdown';
-import { ReplyCards, type BookQuote } from './ReplyCards';
+import { type BookQuote, ReplyCards } from './ReplyCards';
 import { ThinkingIndicator } from './ThinkingIndicator';
 
 const MASCOT_MOODS: Record<Message['status'], MascotMood> = {

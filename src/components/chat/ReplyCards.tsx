@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { MessageCard, Quote, QuoteOption } from '@/api/generated';
 import { Flag } from '@/components/country/Flag';
 import { CheckedItemCard } from '@/components/customs/CheckedItemCard';
+import { formatTransitDays } from '@/components/shipping/formatTransitDays';
 import { modeAppearances } from '@/components/shipping/modeAppearances';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,7 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
-import { formatRange, formatVnd, formatWeightKg } from '@/domain/formatNumber';
+import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
 
 export type BookQuote = (quote: Quote, goodsDescription: string) => void;
@@ -104,7 +105,7 @@ function OptionRow({ option }: { option: QuoteOption }) {
             {t(`mode.${option.mode}`)}
           </Text>
           <Text variant="caption" color="textMuted">
-            {t('transitDays', { range: formatRange(option.transit_min, option.transit_max) })}
+            {formatTransitDays(option)}
           </Text>
         </View>
         <Text weight="bold">{formatVnd(option.price_vnd, language)}</Text>

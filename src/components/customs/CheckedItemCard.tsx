@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -9,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowContent } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
-import { formatDate } from '@/domain/formatDate';
+import { useOpenUrl } from '@/components/ui/useOpenUrl';
+import { formatDate } from '@/domain/format/formatDate';
 import { capitalizeFirstWord } from '@/domain/text';
 import { getSiteName } from '@/domain/webUrl';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -62,19 +61,15 @@ export function CheckedItemCard({ item }: { item: CheckedItem }) {
 /** Names the linked site, which is often not the authority that made the rule. */
 function SourceLink({ url }: { url: string }) {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const site = getSiteName(url);
   if (!site) return null;
-  const failureMessage = t('rule.openFailed', { site });
-
-  function openSource() {
-    openURL(url).catch(() => showToast({ tone: 'danger', message: failureMessage }));
-  }
 
   return (
     <Pressable
       role="link"
       aria-label={`${t('rule.source')} ${site}`}
-      onPress={openSource}
+      onPress={() => openUrl(url, t('rule.openFailed', { site }))}
       className="-my-2.5 min-h-11 flex-row items-center gap-1 active:opacity-60"
     >
       <Text variant="caption" color="textMuted">

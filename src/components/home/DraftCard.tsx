@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowContent } from '@/components/ui/ListRow';
-import { BOOKING_STEPS } from '@/domain/bookingDraft';
+import { BOOKING_STEPS } from '@/domain/booking/bookingDraft';
 import { getCountryName } from '@/domain/country';
 import { useDraftStore } from '@/features/booking/draftStore';
 import { useLanguage } from '@/i18n/useLanguage';

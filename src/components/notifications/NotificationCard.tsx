@@ -8,7 +8,7 @@ import type { Notification } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { formatDateTime } from '@/domain/formatDate';
+import { formatDateTime } from '@/domain/format/formatDate';
 import { useLanguage } from '@/i18n/useLanguage';
 
 interface NotificationCardProps {

@@ -6,8 +6,8 @@ import { AddressMap } from '@/components/addresses/AddressMap';
 import { Flag } from '@/components/country/Flag';
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
-import { formatAddress } from '@/domain/formatAddress';
-import { formatPhone } from '@/domain/formatPhone';
+import { formatAddress } from '@/domain/format/formatAddress';
+import { formatPhone } from '@/domain/format/formatPhone';
 import { useLanguage } from '@/i18n/useLanguage';
 
 /** Both parties under the receiver's map. */

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 
 import type { Order } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
+import { copyText } from '@/components/ui/copyText';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-
-import { copyText } from './copyText';
 
 /** Renders nothing until staff enter a carrier or a tracking number. */
 export function CarrierCard({ order }: { order: Order }) {

@@ -7,8 +7,8 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Divider';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
-import { calculateDeclaredValue, calculateLineValue } from '@/domain/declaration';
-import { formatNumber, formatVnd } from '@/domain/formatNumber';
+import { formatNumber, formatVnd } from '@/domain/format/formatNumber';
+import { calculateDeclaredValue, calculateLineValue } from '@/domain/orders/declaration';
 import { useLanguage } from '@/i18n/useLanguage';
 
 interface GoodsCardProps {

@@ -6,9 +6,9 @@ import type { Order } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatDayRange } from '@/domain/formatDate';
-import { formatVnd, formatWeightKg } from '@/domain/formatNumber';
-import { countReachedMilestones, getStatusTime, MILESTONES } from '@/domain/orderTimeline';
+import { formatDay, formatDayRange } from '@/domain/format/formatDate';
+import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
+import { countReachedMilestones, getStatusTime, MILESTONES } from '@/domain/orders/orderTimeline';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { OrderSummary } from './OrderSummary';

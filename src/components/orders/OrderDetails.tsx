@@ -7,8 +7,8 @@ import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { isAwaitingPickup } from '@/domain/orderTimeline';
-import { countVerdict } from '@/domain/verdicts';
+import { countVerdict } from '@/domain/customs/verdicts';
+import { isAwaitingPickup } from '@/domain/orders/orderTimeline';
 
 import { AddressCard } from './AddressCard';
 import { CarrierCard } from './CarrierCard';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import type { Order } from '@/api/generated';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
-import { formatDay, formatDayRange } from '@/domain/formatDate';
-import { getStatusTime } from '@/domain/orderTimeline';
+import { formatDay, formatDayRange } from '@/domain/format/formatDate';
+import { getStatusTime } from '@/domain/orders/orderTimeline';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { OrderRoute } from './OrderRoute';

@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
 
 const CARD_COUNT = 4;
 
 /** Loading state in the shape of `OrderCard`. */
 export function OrderListSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3">
+    <SkeletonGroup>
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <Card key={index} className="gap-4">
           <View className="flex-row items-center gap-3">
@@ -28,6 +26,6 @@ export function OrderListSkeleton() {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

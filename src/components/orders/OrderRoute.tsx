@@ -1,5 +1,5 @@
-import X from 'lucide-react-native/icons/x';
 import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +18,7 @@ import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePalette } from '@/theme/usePalette';
 
-/** How far along the route the marker stands, from 0 to 1. */
+/** The marker's position along the route, from 0 to 1. */
 const MARKER_POSITIONS: Record<OrderStatus, number> = {
   submitted: 0.04,
   reviewing: 0.1,

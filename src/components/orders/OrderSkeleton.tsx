@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Skeleton } from '@/components/ui/Skeleton';
-import { MILESTONES } from '@/domain/orderTimeline';
+import { Skeleton, SkeletonGroup } from '@/components/ui/Skeleton';
+import { MILESTONES } from '@/domain/orders/orderTimeline';
 import { radii } from '@/theme/tokens';
 
 /** Loading state in the shape of the hero, the timeline and the price. */
 export function OrderSkeleton() {
-  const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3">
+    <SkeletonGroup>
       <Skeleton height={162} radius={radii.hero} />
       <Card className="gap-3">
         {MILESTONES.map((status, index) => (
@@ -24,6 +22,6 @@ export function OrderSkeleton() {
         <Skeleton width="26%" />
         <Skeleton width="38%" height={22} />
       </Card>
-    </View>
+    </SkeletonGroup>
   );
 }

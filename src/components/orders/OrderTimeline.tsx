@@ -7,9 +7,9 @@ import type { StatusEvent } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatDateTime } from '@/domain/formatDate';
-import { formatVnd } from '@/domain/formatNumber';
-import { buildTimeline, type TimelineEntry } from '@/domain/orderTimeline';
+import { formatDateTime } from '@/domain/format/formatDate';
+import { formatVnd } from '@/domain/format/formatNumber';
+import { buildTimeline, type TimelineEntry } from '@/domain/orders/orderTimeline';
 import { useLanguage } from '@/i18n/useLanguage';
 
 const MARKER_CLASS_NAMES: Record<TimelineEntry['kind'], string> = {

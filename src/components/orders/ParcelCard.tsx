@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Order } from '@/api/generated';
+import { formatTransitDays } from '@/components/shipping/formatTransitDays';
 import { modeAppearances } from '@/components/shipping/modeAppearances';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowContent } from '@/components/ui/ListRow';
-import { formatDimensions } from '@/domain/formatDimensions';
-import { formatRange, formatWeightKg } from '@/domain/formatNumber';
+import { formatDimensions } from '@/domain/format/formatDimensions';
+import { formatWeightKg } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
 
 type Parcel = Pick<
@@ -25,9 +26,7 @@ type Parcel = Pick<
 export function ParcelCard({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation(['orders', 'common']);
   const language = useLanguage();
-  const days = t('common:transitDays', {
-    range: formatRange(parcel.transit_min, parcel.transit_max),
-  });
+  const days = formatTransitDays(parcel);
   return (
     <Card className="gap-2.5">
       <RowContent

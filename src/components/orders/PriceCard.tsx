@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { Order } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
@@ -9,8 +9,8 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Divider';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
-import { formatVnd } from '@/domain/formatNumber';
-import { findPriceNote } from '@/domain/orderTimeline';
+import { formatVnd } from '@/domain/format/formatNumber';
+import { findPriceNote } from '@/domain/orders/orderTimeline';
 import { useLanguage } from '@/i18n/useLanguage';
 
 export function PriceCard({ order }: { order: Order }) {

@@ -9,6 +9,7 @@ import type { Order } from '@/api/generated';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { copyText } from '@/components/ui/copyText';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowContent } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -17,8 +18,6 @@ import { useServices } from '@/device/services';
 import { useIsOffline } from '@/features/connectivity/connectivity';
 import { useCreateTrackingLink, useRevokeTrackingLink } from '@/features/orders/orderMutations';
 import { translateError } from '@/i18n/translateError';
-
-import { copyText } from './copyText';
 
 export function TrackingLinkCard({ order }: { order: Order }) {
   const { t } = useTranslation('orders');

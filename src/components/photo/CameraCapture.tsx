@@ -12,9 +12,9 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useServices, type Photo } from '@/device/services';
+import { type Photo, useServices } from '@/device/services';
 import { useCameraPermission } from '@/device/useCameraPermission';
-import { useGalleryPicker } from '@/features/scan/useGalleryPicker';
+import { useGalleryPicker } from '@/features/photo/useGalleryPicker';
 
 import { CameraNotice } from './CameraNotice';
 import { CameraView } from './CameraView';
@@ -26,8 +26,6 @@ interface CameraCaptureProps {
   onClose: () => void;
   /** Receives the photo that the user took or picked from the gallery. */
   onCapture: (photo: Photo) => void;
-  /** Replaces the framing advice above the viewfinder. */
-  hint?: string;
 }
 
 /** The full-screen camera. It asks for the permission, and offers the gallery in every state. */
@@ -40,7 +38,7 @@ export function CameraCapture({ isOpen, ...props }: CameraCaptureProps) {
   );
 }
 
-function CameraContent({ onClose, onCapture, hint }: Omit<CameraCaptureProps, 'isOpen'>) {
+function CameraContent({ onClose, onCapture }: Omit<CameraCaptureProps, 'isOpen'>) {
   const { t } = useTranslation(['scan', 'common']);
   const insets = useSafeAreaInsets();
   const { system } = useServices();
@@ -81,7 +79,7 @@ function CameraContent({ onClose, onCapture, hint }: Omit<CameraCaptureProps, 'i
           />
         </View>
         <Text weight="medium" color="onFill" maxFontSizeMultiplier={1.3} className="flex-1">
-          {isLive ? (hint ?? t('camera.hint')) : t('camera.title')}
+          {t(isLive ? 'camera.hint' : 'camera.title')}
         </Text>
       </View>
       {gallery.isError && (

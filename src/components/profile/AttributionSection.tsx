@@ -6,18 +6,12 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
-import { useServices } from '@/device/services';
-import { ATTRIBUTIONS } from '@/domain/attributions';
+import { useOpenUrl } from '@/components/ui/useOpenUrl';
+import { ATTRIBUTIONS } from '@/domain/account/attributions';
 
 export function AttributionSection({ group }: { group: keyof typeof ATTRIBUTIONS }) {
   const { t } = useTranslation(['profile', 'common']);
-  const { system } = useServices();
-
-  async function openSite(url: string) {
-    if (await system.openUrl(url)) return;
-    showToast({ tone: 'danger', message: t('common:rule.openFailed', { site: url }) });
-  }
+  const openUrl = useOpenUrl();
 
   return (
     <>
@@ -32,7 +26,7 @@ export function AttributionSection({ group }: { group: keyof typeof ATTRIBUTIONS
             title={name}
             subtitle={licence}
             trailing={<Icon icon={ExternalLink} color="textMuted" size={18} />}
-            onPress={() => openSite(url)}
+            onPress={() => openUrl(url, t('common:rule.openFailed', { site: url }))}
           />
         ))}
       </ListCard>

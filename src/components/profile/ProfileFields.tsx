@@ -7,7 +7,7 @@ import { Appear } from '@/components/ui/Appear';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import type { ProfileValues } from '@/domain/accountForms';
+import type { ProfileValues } from '@/domain/account/accountForms';
 import { bindAddress } from '@/features/addresses/bindAddress';
 
 interface ProfileFieldsProps {

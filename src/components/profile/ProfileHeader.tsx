@@ -9,8 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
 import { Icon, type IconComponent } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatAddress } from '@/domain/formatAddress';
-import { formatPhone } from '@/domain/formatPhone';
+import { formatAddress } from '@/domain/format/formatAddress';
+import { formatPhone } from '@/domain/format/formatPhone';
 
 /** A Vietnamese name ends with the given name. */
 function getInitial(fullName: string): string {

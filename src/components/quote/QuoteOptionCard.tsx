@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Mode, QuoteOption } from '@/api/generated';
+import { formatTransitDays } from '@/components/shipping/formatTransitDays';
 import { modeAppearances } from '@/components/shipping/modeAppearances';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowContent } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
-import { formatRange, formatVnd, formatWeightKg } from '@/domain/formatNumber';
+import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
 
-/** On a narrower screen the icon gives way, so that the name and the price share a line. */
+/** On a narrower screen the icon is hidden, so that the name and the price share a line. */
 const MIN_WIDTH_WITH_ICON = 360;
 
 interface QuoteOptionCardProps {
@@ -30,9 +31,7 @@ export function QuoteOptionCard({ option, isSelected, onPress }: QuoteOptionCard
   const price = formatVnd(option.price_vnd, language);
   const weight = formatWeightKg(option.chargeable_kg, language);
   const tag = t(`tag.${option.tag}`);
-  const transit = t('common:transitDays', {
-    range: formatRange(option.transit_min, option.transit_max),
-  });
+  const transit = formatTransitDays(option);
 
   return (
     <Card

@@ -16,7 +16,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { getCountryName } from '@/domain/country';
-import { formatWeightKg } from '@/domain/formatNumber';
+import { formatWeightKg } from '@/domain/format/formatNumber';
 import { translateError } from '@/i18n/translateError';
 import { useLanguage } from '@/i18n/useLanguage';
 

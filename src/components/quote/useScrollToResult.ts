@@ -14,7 +14,7 @@ export function useScrollToResult(resultKey: string | undefined) {
 
   useEffect(() => {
     if (!resultKey) return;
-    // The delay lets the keyboard close and the cards take their place.
+    // The delay lets the keyboard close and the cards finish their layout.
     const timer = setTimeout(
       () => scrollRef.current?.scrollToEnd({ animated: !isMotionReduced }),
       durationsMs.normal,

@@ -6,7 +6,7 @@ import { categoryIcons } from '@/components/customs/categoryIcons';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { appendItem, getLastItem } from '@/domain/itemList';
+import { appendItem, getLastItem } from '@/domain/customs/itemList';
 import { foldAccents } from '@/domain/text';
 import { useItemSuggestions } from '@/features/scan/useItemSuggestions';
 import { MAX_ITEM_TEXT_LENGTH } from '@/features/scan/useNameCheck';

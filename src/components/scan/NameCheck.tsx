@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonCards } from '@/components/ui/Skeleton';
-import { countVerdict, sortByStrictness } from '@/domain/verdicts';
+import { countVerdict, sortByStrictness } from '@/domain/customs/verdicts';
 import { setItemText } from '@/features/scan/scanInput';
 import { useNameCheck } from '@/features/scan/useNameCheck';
 

@@ -17,7 +17,7 @@ const WINDOW_HEIGHT_FRACTIONS = { expanded: 0.38, collapsed: 0.16 };
 interface ScanPhotoProps {
   source: ImageSource;
   isRunning: boolean;
-  /** The photo is large until there is a result to make room for. */
+  /** The photo is large until the first item arrives. */
   isExpanded: boolean;
 }
 

@@ -16,7 +16,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton, SkeletonCards } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { countVerdict, getStrictestVerdict, sortByStrictness } from '@/domain/verdicts';
+import { countVerdict, getStrictestVerdict, sortByStrictness } from '@/domain/customs/verdicts';
 import { isScanRunning } from '@/features/scan/scanQueries';
 import type { ScanProgress } from '@/features/scan/useScan';
 import { translateError } from '@/i18n/translateError';

@@ -13,8 +13,8 @@ import { Card } from '@/components/ui/Card';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
-import { formatDateTime } from '@/domain/formatDate';
-import { countVerdict, getStrictestVerdict } from '@/domain/verdicts';
+import { countVerdict, getStrictestVerdict } from '@/domain/customs/verdicts';
+import { formatDateTime } from '@/domain/format/formatDate';
 import { isScanRunning } from '@/features/scan/scanQueries';
 import { useLanguage } from '@/i18n/useLanguage';
 

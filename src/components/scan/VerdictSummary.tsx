@@ -6,7 +6,11 @@ import { VerdictChip } from '@/components/customs/VerdictChip';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
-import { countVerdict, getStrictestVerdict, VERDICTS_BY_STRICTNESS } from '@/domain/verdicts';
+import {
+  countVerdict,
+  getStrictestVerdict,
+  VERDICTS_BY_STRICTNESS,
+} from '@/domain/customs/verdicts';
 
 const MOODS = { prohibited: 'concerned', restricted: 'idle', allowed: 'celebrating' } as const;
 

@@ -7,27 +7,19 @@ import type { Order } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { showToast } from '@/components/ui/Toast';
-import { useServices } from '@/device/services';
-import { formatPhone } from '@/domain/formatPhone';
+import { useOpenUrl } from '@/components/ui/useOpenUrl';
+import { buildMailtoUrl, buildTelUrl } from '@/domain/contactUrls';
+import { formatPhone } from '@/domain/format/formatPhone';
 
 /** The account's contact, or the order's sender while the account's is unknown or incomplete. */
 export function CustomerCard({ order }: { order: Order }) {
   const { t } = useTranslation('staff');
-  const { system } = useServices();
+  const openUrl = useOpenUrl();
   const customer = order.staff_details?.customer;
   const phone = customer?.phone || order.sender.phone;
 
-  async function openContactUrl(url: string) {
-    if (await system.openUrl(url)) return;
-    showToast({ tone: 'danger', message: t('customer.openFailed') });
-  }
-
-  function composeEmail(email: string) {
-    const subject = encodeURIComponent(t('customer.subject', { code: order.code }));
-    const recipient = email.split('@').map(encodeURIComponent).join('@');
-    return openContactUrl(`mailto:${recipient}?subject=${subject}`);
-  }
+  const openContactUrl = (url: string) => void openUrl(url, t('customer.openFailed'));
+  const subject = t('customer.subject', { code: order.code });
 
   return (
     <Card className="gap-1">
@@ -43,13 +35,13 @@ export function CustomerCard({ order }: { order: Order }) {
         <IconButton
           icon={Phone}
           label={t('customer.call')}
-          onPress={() => void openContactUrl(`tel:${phone}`)}
+          onPress={() => openContactUrl(buildTelUrl(phone))}
         />
         {customer && (
           <IconButton
             icon={Mail}
             label={t('customer.email')}
-            onPress={() => void composeEmail(customer.email)}
+            onPress={() => openContactUrl(buildMailtoUrl(customer.email, subject))}
           />
         )}
       </View>

@@ -11,8 +11,8 @@ import { Icon } from '@/components/ui/Icon';
 import { RowContent } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
-import { formatVnd } from '@/domain/formatNumber';
-import type { DestinationRates } from '@/domain/rateCard';
+import { formatVnd } from '@/domain/format/formatNumber';
+import type { DestinationRates } from '@/domain/staff/rateCard';
 import { useLanguage } from '@/i18n/useLanguage';
 import { toneColors } from '@/theme/tones';
 

@@ -1,21 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { playHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import { useIsOffline } from '@/features/connectivity/connectivity';
 import type { useApiForm } from '@/features/forms/useApiForm';
-import { translateError } from '@/i18n/translateError';
 
 interface EditorScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -36,7 +34,7 @@ export function closeEditor(message: string): void {
 
 /** The frame of a record's form: Save, Delete with its confirmation, and the discard guard. */
 export function EditorScreen<Input extends FieldValues, Output>({
-  editor: { form, submit, isSubmitting, formErrorCode },
+  editor,
   saveLabel,
   deletion,
   children,
@@ -46,7 +44,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const removal = useMutation({ mutationFn: deletion?.onConfirm });
-  const { isDirty, isSubmitSuccessful } = form.formState;
+  const { isDirty, isSubmitting, isSubmitSuccessful } = editor.form.formState;
   const isClosing = isSubmitting || isSubmitSuccessful || removal.isPending || removal.isSuccess;
 
   function openSheet() {
@@ -68,17 +66,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
           />
         )
       }
-      footer={
-        <>
-          {formErrorCode && <Banner tone="danger" message={translateError(formErrorCode)} />}
-          <Button
-            label={saveLabel}
-            onPress={submit}
-            isLoading={isSubmitting}
-            isDisabled={isOffline}
-          />
-        </>
-      }
+      footer={<SubmitButton label={saveLabel} apiForm={editor} />}
     >
       {children}
       {deletion && (

@@ -1,18 +1,18 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ListRenderItemInfo } from 'react-native';
+import { type ListRenderItemInfo, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ItemKind } from '@/api/generated';
 import { categoryIcons } from '@/components/customs/categoryIcons';
-import { DebouncedSearchField } from '@/components/orders/DebouncedSearchField';
+import { DebouncedSearchField } from '@/components/ui/DebouncedSearchField';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { matchesSearch } from '@/domain/customsRule';
+import { matchesSearch } from '@/domain/staff/customsRule';
 import { spacing } from '@/theme/tokens';
 
 interface ItemKindListProps {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { CustomsRule } from '@/api/generated';
 import { Text } from '@/components/ui/Text';
-import { formatDate, formatTime } from '@/domain/formatDate';
+import { formatDate, formatTime } from '@/domain/format/formatDate';
 import { useLanguage } from '@/i18n/useLanguage';
 
 /** Who last changed a rate card or a rule, and when. Bundled data has no author. */

@@ -10,7 +10,7 @@ import { PhotoViewer } from '@/components/photo/PhotoViewer';
 import { Card } from '@/components/ui/Card';
 import { RowContent } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { sortByStrictness } from '@/domain/verdicts';
+import { sortByStrictness } from '@/domain/customs/verdicts';
 
 /** The sender's photo, and the verdict of each item in it. */
 export function LinkedScan({ scan }: { scan: CargoScan }) {

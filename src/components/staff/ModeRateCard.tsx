@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
 import type { Mode, RateCard } from '@/api/generated';
+import { formatTransitDays } from '@/components/shipping/formatTransitDays';
 import { modeAppearances } from '@/components/shipping/modeAppearances';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -10,7 +11,7 @@ import { Divider } from '@/components/ui/Divider';
 import { IconTile } from '@/components/ui/IconTile';
 import { RowContent } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
-import { formatRange, formatVnd, formatWeightKg } from '@/domain/formatNumber';
+import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { LastEdit } from './LastEdit';
@@ -29,11 +30,7 @@ export function ModeRateCard({ mode, card, onPress }: ModeRateCardProps) {
       <RowContent
         leading={<IconTile {...modeAppearances[mode]} />}
         title={t(`common:mode.${mode}`)}
-        subtitle={
-          card
-            ? t('common:transitDays', { range: formatRange(card.transit_min, card.transit_max) })
-            : t('rates.unavailable')
-        }
+        subtitle={card ? formatTransitDays(card) : t('rates.unavailable')}
         trailing={
           card ? (
             <StatusChip icon={Pencil} label={t('common:actions.edit')} />

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { showToast } from '@/components/ui/Toast';
-import { cancellationFormSchema } from '@/domain/orderUpdateForm';
+import { cancellationFormSchema } from '@/domain/staff/orderUpdateForm';
 import { useIsOffline } from '@/features/connectivity/connectivity';
 import { useApiForm } from '@/features/forms/useApiForm';
 import { updateOrder } from '@/features/staff/staffOrders';

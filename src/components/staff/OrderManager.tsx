@@ -16,8 +16,8 @@ import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { showToast } from '@/components/ui/Toast';
-import { isAwaitingPickup } from '@/domain/orderTimeline';
-import { countVerdict } from '@/domain/verdicts';
+import { countVerdict } from '@/domain/customs/verdicts';
+import { isAwaitingPickup } from '@/domain/orders/orderTimeline';
 import { useOrderUpdateForm } from '@/features/staff/useOrderUpdateForm';
 
 import { CustomerCard } from './CustomerCard';

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import type { OrderStatus } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { useIsOffline } from '@/features/connectivity/connectivity';
-import { useDebouncedValue } from '@/features/query/useDebouncedValue';
 import type { OrderUpdateForm } from '@/features/staff/useOrderUpdateForm';
+import { useDebouncedValue } from '@/features/timers/useDebouncedValue';
 
 import { OrderUpdateError } from './OrderUpdateError';
 

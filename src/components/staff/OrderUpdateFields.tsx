@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { formatNumber, formatVnd } from '@/domain/formatNumber';
+import { formatNumber, formatVnd } from '@/domain/format/formatNumber';
 import { parseVnd } from '@/domain/parseNumber';
 import type { OrderUpdateForm } from '@/features/staff/useOrderUpdateForm';
 import { useLanguage } from '@/i18n/useLanguage';

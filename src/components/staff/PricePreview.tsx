@@ -1,21 +1,21 @@
 import { useMemo } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RateCardInput } from '@/api/generated';
 import { Hero } from '@/components/ui/Hero';
 import { Text } from '@/components/ui/Text';
-import { formatVnd, formatWeightKg } from '@/domain/formatNumber';
-import { tariffFormSchema, type RateCardValues } from '@/domain/rateCard';
-import { useDebouncedValue } from '@/features/query/useDebouncedValue';
+import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
+import { type RateCardValues, tariffFormSchema } from '@/domain/staff/rateCard';
 import { usePricePreview } from '@/features/staff/rateCards';
+import { useDebouncedValue } from '@/features/timers/useDebouncedValue';
 import { translateError } from '@/i18n/translateError';
 import { useLanguage } from '@/i18n/useLanguage';
 
 const DEBOUNCE_DELAY_MS = 300;
 
-/** The server's prices for the tariff as it is typed. Its height is constant, so the form stays put. */
+/** The server's prices for the typed tariff. A constant height prevents a layout shift. */
 export function PricePreview({
   control,
 }: {

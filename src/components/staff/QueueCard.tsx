@@ -10,11 +10,11 @@ import { OrderStatusChip } from '@/components/shipping/OrderStatusChip';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { formatListTime } from '@/domain/formatDate';
-import { formatVnd, formatWeightKg } from '@/domain/formatNumber';
-import { getStatusTime, isAwaitingPickup } from '@/domain/orderTimeline';
-import { calculateWaitingTime } from '@/domain/queue';
-import { countVerdict } from '@/domain/verdicts';
+import { countVerdict } from '@/domain/customs/verdicts';
+import { formatListTime } from '@/domain/format/formatDate';
+import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
+import { getStatusTime, isAwaitingPickup } from '@/domain/orders/orderTimeline';
+import { calculateWaitingTime } from '@/domain/staff/queue';
 import { useLanguage } from '@/i18n/useLanguage';
 
 const FLAGGED_VERDICTS = ['prohibited', 'restricted'] as const;

@@ -6,9 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getCountryName } from '@/domain/country';
-import { rateCardFormSchema, toRateCardValues, type RateCardValues } from '@/domain/rateCard';
+import { rateCardFormSchema, type RateCardValues, toRateCardValues } from '@/domain/staff/rateCard';
 import { useApiForm } from '@/features/forms/useApiForm';
-import { removeRateCard, storeRateCard, type RateCardKey } from '@/features/staff/rateCards';
+import { type RateCardKey, removeRateCard, storeRateCard } from '@/features/staff/rateCards';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { closeEditor, EditorScreen } from './EditorScreen';

@@ -9,7 +9,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { RowContent } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
-import type { RuleEntry, RuleSubject } from '@/domain/customsRule';
+import type { RuleEntry, RuleSubject } from '@/domain/staff/customsRule';
 import { getSiteName } from '@/domain/webUrl';
 import { useLanguage } from '@/i18n/useLanguage';
 

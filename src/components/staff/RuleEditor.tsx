@@ -1,4 +1,4 @@
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { type Control, Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { zVerdict } from '@/api/generated/zod.gen';
@@ -10,12 +10,12 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getCountryName } from '@/domain/country';
 import {
   ALL_DESTINATIONS,
-  ruleFormSchema,
-  toRuleValues,
   type RuleEntry,
+  ruleFormSchema,
   type RuleSubject,
   type RuleValues,
-} from '@/domain/customsRule';
+  toRuleValues,
+} from '@/domain/staff/customsRule';
 import { useApiForm } from '@/features/forms/useApiForm';
 import { removeItemRule, storeRule } from '@/features/staff/customsRules';
 import { useLanguage } from '@/i18n/useLanguage';

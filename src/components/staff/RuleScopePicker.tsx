@@ -6,7 +6,7 @@ import { CountryPickerSheet } from '@/components/country/CountryPickerSheet';
 import { Flag } from '@/components/country/Flag';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { getCountryName } from '@/domain/country';
-import { ALL_DESTINATIONS } from '@/domain/customsRule';
+import { ALL_DESTINATIONS } from '@/domain/staff/customsRule';
 import { useDestinations } from '@/features/destinations/useDestinations';
 import { useLanguage } from '@/i18n/useLanguage';
 

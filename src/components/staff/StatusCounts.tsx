@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ChipRow } from '@/components/ui/Chip';
 import { playHaptic } from '@/components/ui/haptics';
 import { Text } from '@/components/ui/Text';
-import { formatNumber } from '@/domain/formatNumber';
+import { formatNumber } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
 
 interface StatusCountsProps {

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from './Button';
@@ -13,17 +12,9 @@ interface EmptyStateProps {
   mood?: MascotMood;
   /** A smaller form, for one section of a screen. */
   isCompact?: boolean;
-  children?: ReactNode;
 }
 
-export function EmptyState({
-  title,
-  message,
-  action,
-  mood,
-  isCompact = false,
-  children,
-}: EmptyStateProps) {
+export function EmptyState({ title, message, action, mood, isCompact = false }: EmptyStateProps) {
   return (
     <View
       className={`items-center justify-center px-4 ${isCompact ? 'gap-3 py-3' : 'grow gap-4 py-8'}`}
@@ -44,7 +35,6 @@ export function EmptyState({
         ) : null}
       </View>
       {action && <Button {...action} size={isCompact ? 'small' : 'regular'} className="min-w-32" />}
-      {children}
     </View>
   );
 }

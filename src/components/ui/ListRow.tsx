@@ -11,25 +11,17 @@ interface RowContentProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   numberOfLines?: number;
-  isDestructive?: boolean;
 }
 
 /** The layout of a row without padding or press handling, for use inside a `Card`. */
-export function RowContent({
-  title,
-  subtitle,
-  leading,
-  trailing,
-  numberOfLines,
-  isDestructive = false,
-}: RowContentProps) {
+export function RowContent({ title, subtitle, leading, trailing, numberOfLines }: RowContentProps) {
   return (
     <View className="flex-row items-center gap-3">
       {leading}
       <View className="flex-1">
         <Text
           weight="semibold"
-          color={isDestructive ? 'danger' : 'text'}
+
           numberOfLines={numberOfLines}
         >
           {title}
@@ -46,27 +38,18 @@ export function RowContent({
 }
 
 interface ListRowProps extends RowContentProps {
-  onPress?: () => void;
+  onPress: () => void;
   accessibilityLabel?: string;
 }
 
-const ROW_CLASS_NAME = 'min-h-[52px] justify-center py-3';
-
-/** A row of a `ListCard` or a sheet. A pressable row without `trailing` shows a chevron. */
+/** A row of a `ListCard` or a sheet. Without `trailing` it shows a chevron. */
 export function ListRow({ onPress, accessibilityLabel, ...content }: ListRowProps) {
-  if (!onPress) {
-    return (
-      <View className={ROW_CLASS_NAME}>
-        <RowContent {...content} />
-      </View>
-    );
-  }
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      className={`${ROW_CLASS_NAME} active:opacity-60`}
+      className="min-h-[52px] justify-center py-3 active:opacity-60"
     >
       <RowContent
         trailing={<Icon icon={ChevronRight} color="textMuted" size={18} />}

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useContext, type ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -27,7 +27,7 @@ export interface ListQuery {
 
 interface PaginatedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'renderItem' | 'keyExtractor' | 'getItemType' | 'extraData' | 'onViewableItemsChanged'
+  'renderItem' | 'keyExtractor' | 'getItemType' | 'onViewableItemsChanged'
 > {
   query: ListQuery;
   items: readonly Item[];

@@ -9,10 +9,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 
-interface SearchFieldProps extends Pick<
-  InputProps,
-  'ref' | 'autoFocus' | 'maxLength' | 'onSubmitEditing'
-> {
+interface SearchFieldProps extends Pick<InputProps, 'maxLength'> {
   value: string;
   onChangeText: (text: string) => void;
   /** Also the accessibility label. */

@@ -1,5 +1,6 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type DimensionValue } from 'react-native';
+import { type DimensionValue, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { durationsMs, radii } from '@/theme/tokens';
@@ -25,11 +26,26 @@ export function Skeleton({ width = '100%', height = 12, radius = radii.tile }: S
   );
 }
 
-/** Loading state in the shape of a list of cards, each with a tile and two lines. */
-export function SkeletonCards({ count = 4 }: { count?: number }) {
+/** Presents its skeletons to a screen reader as one loading indicator. */
+export function SkeletonGroup({
+  className = '',
+  children,
+}: {
+  className?: string;
+  children: ReactNode;
+}) {
   const { t } = useTranslation();
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} className="gap-3">
+    <View accessible role="progressbar" aria-label={t('loading')} className={`gap-3 ${className}`}>
+      {children}
+    </View>
+  );
+}
+
+/** Loading state in the shape of a list of cards, each with a tile and two lines. */
+export function SkeletonCards({ count = 4 }: { count?: number }) {
+  return (
+    <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} className="flex-row items-center gap-3">
           <Skeleton width={40} height={40} />
@@ -39,6 +55,6 @@ export function SkeletonCards({ count = 4 }: { count?: number }) {
           </View>
         </Card>
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }

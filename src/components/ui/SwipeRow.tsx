@@ -1,5 +1,5 @@
-import { useRef, type ReactNode, type RefObject } from 'react';
-import { Pressable, View, type AccessibilityActionEvent } from 'react-native';
+import { type ReactNode, type RefObject, useRef } from 'react';
+import { type AccessibilityActionEvent, Pressable, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Card } from './Card';
@@ -10,7 +10,6 @@ interface SwipeAction {
   label: string;
   icon: IconComponent;
   onPress: () => void;
-  isDestructive?: boolean;
 }
 
 interface SwipeRowProps {
@@ -30,7 +29,7 @@ function closeOtherRow(rowRef: RefObject<SwipeableMethods | null>): void {
   lastSwipedRowRef = rowRef;
 }
 
-/** A pressable card whose left swipe reveals `actions`, which are also accessibility actions. */
+/** A pressable card whose left swipe reveals destructive `actions`, also offered to screen readers. */
 export function SwipeRow({
   actions,
   onPress,
@@ -78,7 +77,7 @@ export function SwipeRow({
               role="button"
               aria-label={action.label}
               onPress={() => runAction(action)}
-              className={`min-w-[72px] items-center justify-center rounded-card px-3 active:opacity-70 ${action.isDestructive ? 'bg-danger-fill' : 'bg-primary-fill'}`}
+              className="min-w-[72px] items-center justify-center rounded-card bg-danger-fill px-3 active:opacity-70"
             >
               <Icon icon={action.icon} color="onFill" />
               <Text variant="badge" color="onFill">

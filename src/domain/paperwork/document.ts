@@ -3,9 +3,9 @@ import { renderSVG } from 'uqr';
 
 import type { Address, Mode } from '@/api/generated';
 import type { HtmlDocument } from '@/device/services';
+import { getCountryName } from '@/domain/country';
+import { formatLocality, formatStreet } from '@/domain/format/formatAddress';
 
-import { getCountryName } from '../country';
-import { formatLocality } from '../formatAddress';
 import { html, Html } from './html';
 
 export const MODE_NAMES: Record<Mode, string> = { air: 'Air', express: 'Express', sea: 'Sea' };
@@ -42,7 +42,7 @@ export function renderQrCode(text: string): Html {
 export function renderAddress(address: Address): Html {
   return html`<address lang="${HAN_LANGUAGE_TAGS[address.country_code] ?? 'en'}">
     <p class="name">${address.contact_name}</p>
-    <p class="street">${[address.line, address.line2].filter(Boolean).join(', ')}</p>
+    <p class="street">${formatStreet(address)}</p>
     <p class="locality">${formatLocality(address)}</p>
     <p class="country">${getCountryName(address.country_code, 'en')}</p>
     <p class="phone">Tel. ${address.phone}</p>

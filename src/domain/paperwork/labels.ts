@@ -1,10 +1,10 @@
 import type { Address, Order } from '@/api/generated';
 import type { HtmlDocument } from '@/device/services';
+import { formatAddress } from '@/domain/format/formatAddress';
+import { formatDate } from '@/domain/format/formatDate';
+import { formatDimensions } from '@/domain/format/formatDimensions';
+import { formatWeightKg } from '@/domain/format/formatNumber';
 
-import { formatAddress } from '../formatAddress';
-import { formatDate } from '../formatDate';
-import { formatDimensions } from '../formatDimensions';
-import { formatWeightKg } from '../formatNumber';
 import { buildDocument, MODE_NAMES, renderAddress, renderQrCode } from './document';
 import { html, type Html } from './html';
 

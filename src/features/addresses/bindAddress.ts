@@ -1,6 +1,6 @@
 import type { Control, FieldPathByValue, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { toAddressValues, type AddressValues } from '@/domain/addressForm';
+import { type AddressValues, toAddressValues } from '@/domain/addresses/addressForm';
 
 type AddressFieldName = keyof AddressValues;
 

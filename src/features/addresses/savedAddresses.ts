@@ -2,19 +2,20 @@ import { infiniteQueryOptions, useInfiniteQuery, useMutation } from '@tanstack/r
 import { useEffect } from 'react';
 
 import {
+  type AddressInput,
   deleteAddress,
   listAddresses,
   saveAddress,
-  updateAddress,
-  type AddressInput,
   type SavedAddress,
+  updateAddress,
 } from '@/api/generated';
 import { cursorPagination, flattenPages, updatePageItems } from '@/features/query/pagination';
 import { queryClient } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 
 export const savedAddressesQuery = infiniteQueryOptions({
   ...cursorPagination,
-  queryKey: ['addresses', 'list'],
+  queryKey: [queryKeys.addresses, 'list'],
   queryFn: async ({ pageParam, signal }) =>
     (await listAddresses({ query: { cursor: pageParam }, signal })).data,
 });
@@ -40,7 +41,7 @@ function updateCachedAddresses(
   update: (addresses: SavedAddress[], pageIndex: number) => SavedAddress[],
 ): void {
   queryClient.setQueryData(savedAddressesQuery.queryKey, (data) => updatePageItems(data, update));
-  void queryClient.invalidateQueries({ queryKey: ['addresses'] });
+  void queryClient.invalidateQueries({ queryKey: [queryKeys.addresses] });
 }
 
 export async function createSavedAddress(body: AddressInput): Promise<void> {

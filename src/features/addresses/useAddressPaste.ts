@@ -3,7 +3,7 @@ import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 
 import { parseAddress } from '@/api/generated';
-import { applyParsedAddress, type AddressValues } from '@/domain/addressForm';
+import { type AddressValues, applyParsedAddress } from '@/domain/addresses/addressForm';
 import { cleanText } from '@/domain/text';
 
 import type { AddressBinding } from './bindAddress';

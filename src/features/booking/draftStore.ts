@@ -5,14 +5,14 @@ import type { Address, Quote } from '@/api/generated';
 import {
   applyDraftChange,
   BOOKING_STEPS,
-  bookingDraftSchema,
-  getNextStep,
   type BookingDraft,
+  bookingDraftSchema,
   type BookingStep,
-} from '@/domain/bookingDraft';
+  getNextStep,
+} from '@/domain/booking/bookingDraft';
+import { toGoodsValues } from '@/domain/booking/goodsForm';
+import { EMPTY_PARCEL_VALUES } from '@/domain/booking/parcelForm';
 import { ORIGIN_COUNTRY_CODE } from '@/domain/country';
-import { toGoodsValues } from '@/domain/goodsForm';
-import { EMPTY_PARCEL_VALUES } from '@/domain/parcelForm';
 import { createUserStore } from '@/features/session/createUserStore';
 import { useSession } from '@/features/session/session';
 import { getLanguage } from '@/i18n';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { listOrders, type Mode, type Order, type Quote, type SavedAddress } from '@/api/generated';
 import { zAddress } from '@/api/generated/zod.gen';
-import type { BookingDraft } from '@/domain/bookingDraft';
-import { toGoodsValues } from '@/domain/goodsForm';
-import { toParcelValues } from '@/domain/parcelForm';
+import type { BookingDraft } from '@/domain/booking/bookingDraft';
+import { toGoodsValues } from '@/domain/booking/goodsForm';
+import { toParcelValues } from '@/domain/booking/parcelForm';
 import { getLanguage } from '@/i18n';
 
 import { createDraft, createEmptyAddress, setDraft, useDraftStore } from './draftStore';

@@ -1,14 +1,19 @@
 import { z } from 'zod';
 
 import { ApiError, toApiError } from '@/api/ApiError';
-import { validateAddress, type Address } from '@/api/generated';
+import { type Address, validateAddress } from '@/api/generated';
 import {
   addressFormSchema,
   locationFormSchema,
   toAddress,
   toAddressValues,
-} from '@/domain/addressForm';
-import { findStepOfField, type BookingDraft, type BookingStep } from '@/domain/bookingDraft';
+} from '@/domain/addresses/addressForm';
+import {
+  type BookingDraft,
+  type BookingStep,
+  findStepOfField,
+} from '@/domain/booking/bookingDraft';
+import type { FieldError } from '@/domain/fieldError';
 import { bindAddress } from '@/features/addresses/bindAddress';
 import { useApiForm } from '@/features/forms/useApiForm';
 
@@ -39,7 +44,7 @@ async function listAddressErrors(step: BookingStep, party: Party, address: Addre
   }
 }
 
-function completeValidStep(step: BookingStep, fieldErrors: ApiError['fieldErrors']): void {
+function completeValidStep(step: BookingStep, fieldErrors: FieldError[]): void {
   if (fieldErrors.length > 0) throw new ApiError('validation_failed', { fieldErrors });
   completeStep(step);
 }

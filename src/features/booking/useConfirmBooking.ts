@@ -3,14 +3,15 @@ import { useMutation } from '@tanstack/react-query';
 import { toApiError } from '@/api/ApiError';
 import { createOrder, createQuote, type Order } from '@/api/generated';
 import {
+  type BookingDraft,
   buildOrderInput,
   buildRefusalChange,
   getSelectedOption,
-  type BookingDraft,
-} from '@/domain/bookingDraft';
-import { quoteFormSchema } from '@/domain/parcelForm';
-import { getOrderQuery } from '@/features/orders/orderQueries';
+} from '@/domain/booking/bookingDraft';
+import { quoteFormSchema } from '@/domain/booking/parcelForm';
+import { cacheOrder } from '@/features/orders/orderQueries';
 import { queryClient } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 
 import { editStep, setDraft, updateDraft, useDraftStore } from './draftStore';
 
@@ -31,8 +32,8 @@ function isCurrentDraft(draft: BookingDraft): boolean {
 
 function finishDraft(draft: BookingDraft): void {
   if (isCurrentDraft(draft)) setDraft(useDraftStore.getState().replacement);
-  void queryClient.invalidateQueries({ queryKey: ['orders'] });
-  void queryClient.invalidateQueries({ queryKey: ['addresses'] });
+  void queryClient.invalidateQueries({ queryKey: [queryKeys.orders] });
+  void queryClient.invalidateQueries({ queryKey: [queryKeys.addresses] });
 }
 
 async function renewQuote(draft: BookingDraft): Promise<void> {
@@ -55,7 +56,7 @@ async function confirmDraft(draft: BookingDraft): Promise<ConfirmOutcome> {
   }
   try {
     const { data: order } = await createOrder({ body });
-    queryClient.setQueryData(getOrderQuery(order.id).queryKey, order);
+    cacheOrder(order);
     return { type: 'created', order };
   } catch (error) {
     const { code, fieldErrors } = toApiError(error);
@@ -89,14 +90,14 @@ export function useConfirmBooking({ onCreated, onConflict }: ConfirmCallbacks) {
     },
   });
 
-  function confirm(): void {
+  function confirmBooking(): void {
     const { draft } = useDraftStore.getState();
     // A double tap arrives before `isPending` is rendered.
     if (draft && !queryClient.isMutating({ mutationKey: MUTATION_KEY })) mutation.mutate(draft);
   }
 
   return {
-    confirm,
+    confirmBooking,
     isPending: mutation.isPending,
     errorCode: mutation.error ? toApiError(mutation.error).code : undefined,
     previousPriceVnd:

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { ApiError } from '@/api/ApiError';
-import type { BookingDraft } from '@/domain/bookingDraft';
+import type { BookingDraft } from '@/domain/booking/bookingDraft';
 import { applyFormError } from '@/features/forms/applyFormError';
 
 import { updateDraft, useDraftStore } from './draftStore';

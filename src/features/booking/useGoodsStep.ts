@@ -1,33 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { BookingDraft } from '@/domain/bookingDraft';
-import { goodsFormSchema, mergeCheckedItems } from '@/domain/goodsForm';
+import type { BookingDraft } from '@/domain/booking/bookingDraft';
+import { goodsFormSchema } from '@/domain/booking/goodsForm';
 import { useApiForm } from '@/features/forms/useApiForm';
-import { getScanQuery } from '@/features/scan/scanQueries';
-import { useCustomsCheck } from '@/features/scan/useCustomsCheck';
 
 import { completeStep, useDraftStore } from './draftStore';
 import { useDraftBinding } from './useDraftBinding';
-
-/** The verdicts for the typed description and the linked scan, strictest first. */
-export function useGoodsCheck(destinationCode: string, description: string, scanId?: string) {
-  const scanQuery = useQuery({ ...getScanQuery(scanId ?? ''), enabled: scanId !== undefined });
-  const checkQuery = useCustomsCheck(destinationCode, description);
-  const scan = scanQuery.data;
-  const typedItems = checkQuery.data;
-  const items = useMemo(
-    () => mergeCheckedItems(scan?.items ?? [], typedItems ?? []),
-    [scan, typedItems],
-  );
-  return {
-    scan,
-    items,
-    isChecking: checkQuery.isFetching || scanQuery.isLoading,
-    hasFailed: checkQuery.isError || scanQuery.isLoadingError,
-  };
-}
+import { useGoodsCheck } from './useGoodsCheck';
 
 export function useGoodsStep(initialDraft: BookingDraft) {
   const { form, submit, formErrorCode } = useApiForm({

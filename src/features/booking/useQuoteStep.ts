@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { BookingDraft } from '@/domain/bookingDraft';
+import type { BookingDraft } from '@/domain/booking/bookingDraft';
 import { useIsOffline } from '@/features/connectivity/connectivity';
 import { useQuoteForm } from '@/features/quote/useQuoteForm';
 

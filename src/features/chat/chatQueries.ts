@@ -1,20 +1,21 @@
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
 
 import {
+  type Chat,
+  type ChatPage,
   getChat,
   listChats,
   listMessages,
-  type Chat,
-  type ChatPage,
   type Message,
   type MessagePage,
 } from '@/api/generated';
 import { cursorPagination, flattenPages, updatePageItems } from '@/features/query/pagination';
 import { queryClient } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 
 export const getChatQuery = (id: string) =>
   queryOptions({
-    queryKey: ['chats', 'detail', id],
+    queryKey: [queryKeys.chats, 'detail', id],
     queryFn: async ({ signal }) => (await getChat({ path: { id }, signal })).data,
   });
 
@@ -22,7 +23,7 @@ export const getChatQuery = (id: string) =>
 export const getMessagesQuery = (chatId: string) =>
   infiniteQueryOptions({
     ...cursorPagination,
-    queryKey: ['chats', 'messages', chatId],
+    queryKey: [queryKeys.chats, 'messages', chatId],
     select: flattenPages<Message>,
     queryFn: async ({ pageParam, signal }): Promise<MessagePage> =>
       (await listMessages({ path: { id: chatId }, query: { cursor: pageParam }, signal })).data,
@@ -60,7 +61,7 @@ async function prefetchMessages(chats: Chat[]): Promise<void> {
 /** Each page also caches its chats and their latest messages, so that they open offline. */
 export const chatListQuery = infiniteQueryOptions({
   ...cursorPagination,
-  queryKey: ['chats', 'list'],
+  queryKey: [queryKeys.chats, 'list'],
   select: flattenPages<Chat>,
   async queryFn({ pageParam, signal }): Promise<ChatPage> {
     const { data } = await listChats({ query: { cursor: pageParam }, signal });

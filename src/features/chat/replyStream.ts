@@ -10,11 +10,12 @@ import {
   zStreamFailure,
 } from '@/api/generated/zod.gen';
 import { queryClient } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 import { createUserStore } from '@/features/session/createUserStore';
 import { userStorage } from '@/features/session/userStorage';
 
 import { cacheMessages, chatListQuery, getCachedMessages, getMessagesQuery } from './chatQueries';
-import { markUnsent, removeFromOutbox, saveToOutbox, type OutboxMessage } from './outbox';
+import { markUnsent, type OutboxMessage, removeFromOutbox, saveToOutbox } from './outbox';
 
 const EVENT_SCHEMAS = {
   started: zReplyStart,
@@ -83,7 +84,7 @@ function readReply(chatId: string, body: MessageInput, signal: AbortSignal): Pro
   });
 }
 
-/** Runs `request` as the chat's only open request. A failure lands on the message or its reply. */
+/** Runs `request` as the chat's only open request. A failure is set on the message or its reply. */
 async function runRequest(
   chatId: string,
   questionId: string,
@@ -95,7 +96,8 @@ async function runRequest(
   useLiveReplies.setState({ [chatId]: { questionId, text: '', cards: [] } });
   try {
     await request(controller.signal);
-    if (!controller.signal.aborted) void queryClient.invalidateQueries({ queryKey: ['chats'] });
+    if (!controller.signal.aborted)
+      void queryClient.invalidateQueries({ queryKey: [queryKeys.chats] });
   } catch (error) {
     const { code, fieldErrors } = toApiError(error);
     markUnsent(questionId, fieldErrors[0]?.code ?? code);

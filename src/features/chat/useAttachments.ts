@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import { toApiError } from '@/api/ApiError';
 import { uploadPhoto } from '@/api/uploadPhoto';
-import { useServices, type Photo } from '@/device/services';
-import { MAX_MESSAGE_IMAGES } from '@/domain/chatMessage';
+import { type Photo, useServices } from '@/device/services';
+import { MAX_MESSAGE_IMAGES } from '@/domain/chat/chatMessage';
 
 /** It is uploading while it has neither `imagePath` nor `errorCode`. */
 export interface Attachment {

@@ -1,4 +1,4 @@
-import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { type FieldPath, type FieldValues, get, type UseFormReturn } from 'react-hook-form';
 
 import { toApiError } from '@/api/ApiError';
 
@@ -21,7 +21,7 @@ export function applyFormError<Values extends FieldValues>(
       ...details,
     }))
     .filter(({ name }) => {
-      // An object is a group of fields, which has no place to show an error.
+      // An object is a group of fields, which cannot show an error.
       const value: unknown = get(form.getValues(), name);
       return value !== undefined && (value === null || typeof value !== 'object');
     });

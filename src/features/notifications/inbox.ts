@@ -3,13 +3,14 @@ import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { listNotifications, markNotificationsRead, type Notification } from '@/api/generated';
 import { cursorPagination, flattenPages, updatePageItems } from '@/features/query/pagination';
 import { queryClient } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 
 /** The server stops counting here. */
 export const MAX_UNREAD_COUNT = 100;
 
 const inboxQuery = infiniteQueryOptions({
   ...cursorPagination,
-  queryKey: ['notifications', 'list'],
+  queryKey: [queryKeys.notifications, 'list'],
   queryFn: async ({ pageParam, signal }) =>
     (await listNotifications({ query: { cursor: pageParam }, signal })).data,
 });

@@ -1,17 +1,22 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useServices, type PushMessage } from '@/device/services';
+import { type PushMessage, useServices } from '@/device/services';
 import { useIsOffline } from '@/features/connectivity/connectivity';
 import { queryClient } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 import { useCurrentUser } from '@/features/session/session';
 
 import { createBatchScheduler } from './createBatchScheduler';
-import { createDuplicateFilter, type Channel } from './createDuplicateFilter';
-import { subscribeToLiveEvents, type LiveEvent } from './liveEvents';
+import { type Channel, createDuplicateFilter } from './createDuplicateFilter';
+import { type LiveEvent, subscribeToLiveEvents } from './liveEvents';
 import { openPushMessage } from './openNotification';
 
-const LIVE_RESOURCES: unknown[] = ['orders', 'staff-orders', 'notifications'];
+const LIVE_RESOURCES: unknown[] = [
+  queryKeys.orders,
+  queryKeys.staffOrders,
+  queryKeys.notifications,
+];
 const REFETCH_DELAY_MS = 400;
 
 const refetchScheduler = createBatchScheduler(

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { cancelOrder, createTrackingLink, revokeTrackingLink, type Order } from '@/api/generated';
+import { cancelOrder, createTrackingLink, type Order, revokeTrackingLink } from '@/api/generated';
 import { queryClient } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 
 import { cacheOrder } from './orderQueries';
 
@@ -10,7 +11,7 @@ function useOrderMutation(changeOrder: () => Promise<Order>) {
   return useMutation({
     mutationFn: changeOrder,
     onSuccess: cacheOrder,
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['orders'] }),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: [queryKeys.orders] }),
   });
 }
 

@@ -1,11 +1,12 @@
-import { infiniteQueryOptions, queryOptions, type QueryKey } from '@tanstack/react-query';
+import { infiniteQueryOptions, type QueryKey, queryOptions } from '@tanstack/react-query';
 
 import { getOrder, listOrders, type Order, type OrderPage } from '@/api/generated';
-import type { OrderFilter } from '@/domain/orderFilter';
+import type { OrderFilter } from '@/domain/orders/orderFilter';
 import { cursorPagination, flattenPages } from '@/features/query/pagination';
 import { queryClient, transientQueryOptions } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 
-const DETAIL_KEY = ['orders', 'detail'];
+const DETAIL_KEY = [queryKeys.orders, 'detail'];
 /** A refetch keeps at least this many rows after the last visible one. */
 const REFETCH_MARGIN_ROW_COUNT = 10;
 
@@ -43,7 +44,7 @@ export function listCachedOrders(): Order[] {
 /** Each page also caches its orders one by one, so that they open offline. */
 export const getOrderListQuery = (filter: OrderFilter = {}) => {
   const query = { status: filter.status, q: filter.searchText || undefined };
-  const queryKey = ['orders', 'list', query];
+  const queryKey = [queryKeys.orders, 'list', query];
   return infiniteQueryOptions({
     ...cursorPagination,
     ...((query.status ?? query.q) && transientQueryOptions),

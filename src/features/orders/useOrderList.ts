@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { filterOrders, type OrderFilter } from '@/domain/orderFilter';
+import { filterOrders, type OrderFilter } from '@/domain/orders/orderFilter';
 
 import { getOrderListQuery, listCachedOrders } from './orderQueries';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { Language } from '@/api/generated';
 import { zLanguage } from '@/api/generated/zod.gen';
-import type { Language } from '@/domain/language';
 import { queryClient } from '@/features/query/queryClient';
 import { setLanguage } from '@/i18n';
 

@@ -1,5 +1,5 @@
 import type { User } from '@/api/generated';
-import { profileFormSchema, toProfileValues } from '@/domain/accountForms';
+import { profileFormSchema, toProfileValues } from '@/domain/account/accountForms';
 import { useApiForm } from '@/features/forms/useApiForm';
 
 import { saveProfile } from './profileUpdates';

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { createQuote, type Quote } from '@/api/generated';
-import { quoteFormSchema, type QuoteValues } from '@/domain/parcelForm';
+import { quoteFormSchema, type QuoteValues } from '@/domain/booking/parcelForm';
 import { useApiForm } from '@/features/forms/useApiForm';
 
 /**

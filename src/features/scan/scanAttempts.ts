@@ -113,7 +113,7 @@ function isUnsent(attempt: ScanAttempt | undefined): boolean {
   return attempt?.phase === 'ended' && !attempt.isStored;
 }
 
-/** Starts a scan in place of any whose upload failed, and returns its id. */
+/** Starts a scan and returns its id. Attempts whose upload failed are discarded. */
 export function startScan(photos: PhotoService, destinationCode: string, photo: Photo): string {
   const id = randomUUID();
   useScanAttempts.setState(

@@ -1,9 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { suggestItems } from '@/api/generated';
-import { completeLastItem, getLastItem } from '@/domain/itemList';
+import { completeLastItem, getLastItem } from '@/domain/customs/itemList';
 import { transientQueryOptions } from '@/features/query/queryClient';
-import { useDebouncedValue } from '@/features/query/useDebouncedValue';
+import { useDebouncedValue } from '@/features/timers/useDebouncedValue';
 
 const DEBOUNCE_MS = 120;
 /** The bound of `q` in GET /customs/suggestions. */

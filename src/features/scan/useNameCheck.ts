@@ -1,8 +1,8 @@
-import { trimItemList } from '@/domain/itemList';
+import { trimItemList } from '@/domain/customs/itemList';
 import { countCharacters } from '@/domain/text';
+import { useCustomsCheck } from '@/features/customs/useCustomsCheck';
 
 import { useItemText } from './scanInput';
-import { useCustomsCheck } from './useCustomsCheck';
 
 /** The bound of `q` in GET /customs/check. */
 export const MAX_ITEM_TEXT_LENGTH = 1000;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { useServices, type Photo } from '@/device/services';
+import { type Photo, useServices } from '@/device/services';
+import { useGalleryPicker } from '@/features/photo/useGalleryPicker';
 
 import { startScan } from './scanAttempts';
-import { useGalleryPicker } from './useGalleryPicker';
 
 /** Starts a scan from the camera or the gallery. Spread `cameraProps` into `CameraCapture`. */
 export function usePhotoScan(destinationCode: string, onStart: (scanId: string) => void) {

@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
 import {
+  type CustomsRuleInput,
   deleteItemRule,
   listCustomsRules,
   listItemKinds,
   saveCategoryRule,
   saveItemRule,
-  type CustomsRuleInput,
 } from '@/api/generated';
-import type { RuleSubject } from '@/domain/customsRule';
+import type { RuleSubject } from '@/domain/staff/customsRule';
 import { queryClient } from '@/features/query/queryClient';
 
 const getRulesKey = (scope: string) => ['customs-rules', scope];

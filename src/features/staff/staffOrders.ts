@@ -1,20 +1,21 @@
-import { queryOptions, useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { type InfiniteData, queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { toApiError } from '@/api/ApiError';
 import {
   countStaffOrders,
   getStaffOrder,
   listStaffOrders,
-  updateStaffOrder,
   type Order,
   type OrderPage,
   type OrderUpdate,
+  updateStaffOrder,
 } from '@/api/generated';
-import type { OrderFilter } from '@/domain/orderFilter';
+import type { OrderFilter } from '@/domain/orders/orderFilter';
 import { cursorPagination, flattenPages } from '@/features/query/pagination';
 import { queryClient, transientQueryOptions } from '@/features/query/queryClient';
+import { queryKeys } from '@/features/query/queryKeys';
 
-const RESOURCE_KEY = ['staff-orders'];
+const RESOURCE_KEY = [queryKeys.staffOrders];
 const LIST_KEY = [...RESOURCE_KEY, 'list'];
 
 export const refetchStaffOrders = () => queryClient.invalidateQueries({ queryKey: RESOURCE_KEY });

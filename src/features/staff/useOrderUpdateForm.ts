@@ -5,7 +5,7 @@ import {
   orderUpdateFormSchema,
   toOrderUpdate,
   toOrderUpdateValues,
-} from '@/domain/orderUpdateForm';
+} from '@/domain/staff/orderUpdateForm';
 import { useApiForm } from '@/features/forms/useApiForm';
 import { useLanguage } from '@/i18n/useLanguage';
 

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { toApiError } from '@/api/ApiError';
 import { OrderSkeleton } from '@/components/orders/OrderSkeleton';
 import { OrderManager } from '@/components/staff/OrderManager';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Screen } from '@/components/ui/Screen';
+import { PendingScreen } from '@/components/ui/PendingScreen';
 import { SkeletonCards } from '@/components/ui/Skeleton';
 import { useStaffOrder } from '@/features/staff/staffOrders';
 
@@ -17,7 +16,6 @@ export default function StaffOrderScreen() {
   const { t } = useTranslation(['staff', 'orders']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { order, error, refetch } = useStaffOrder(id);
-  const retry = () => void refetch();
   const isMissing = error !== null && MISSING_ORDER_CODES.includes(toApiError(error).code);
 
   if (order && !isMissing) {
@@ -28,7 +26,7 @@ export default function StaffOrderScreen() {
         onRefresh={refetch}
         formPlaceholder={
           error ? (
-            <ErrorState isCompact error={error} onRetry={retry} />
+            <ErrorState isCompact error={error} onRetry={() => void refetch()} />
           ) : (
             <SkeletonCards count={2} />
           )
@@ -37,22 +35,18 @@ export default function StaffOrderScreen() {
     );
   }
 
-  function renderPlaceholder() {
-    if (!error) return <OrderSkeleton />;
-    if (!isMissing) return <ErrorState error={error} onRetry={retry} />;
-    return (
-      <EmptyState
-        mood="concerned"
-        title={t('orders:notFound.title')}
-        message={t('order.missing')}
-        action={{ label: t('order.showQueue'), onPress: () => router.dismissTo('/queue') }}
-      />
-    );
-  }
-
   return (
-    <Screen title={t('orders:detailTitle')} onBack={router.back}>
-      {renderPlaceholder()}
-    </Screen>
+    <PendingScreen
+      title={t('orders:detailTitle')}
+      query={{ error, refetch }}
+      skeleton={<OrderSkeleton />}
+      notFound={
+        isMissing && {
+          title: t('orders:notFound.title'),
+          message: t('order.missing'),
+          action: { label: t('order.showQueue'), onPress: () => router.dismissTo('/queue') },
+        }
+      }
+    />
   );
 }

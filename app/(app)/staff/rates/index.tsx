@@ -4,14 +4,14 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CountryPickerSheet } from '@/components/country/CountryPickerSheet';
-import { DebouncedSearchField } from '@/components/orders/DebouncedSearchField';
 import { DestinationRatesCard } from '@/components/staff/DestinationRatesCard';
 import { Button } from '@/components/ui/Button';
+import { DebouncedSearchField } from '@/components/ui/DebouncedSearchField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PaginatedList } from '@/components/ui/PaginatedList';
 import { Screen } from '@/components/ui/Screen';
 import { createCountrySearch } from '@/domain/country';
-import { groupRateCards } from '@/domain/rateCard';
+import { groupRateCards } from '@/domain/staff/rateCard';
 import { useDestinations } from '@/features/destinations/useDestinations';
 import { useRateCards } from '@/features/staff/rateCards';
 import { useLanguage } from '@/i18n/useLanguage';

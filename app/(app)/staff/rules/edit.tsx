@@ -3,9 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zCategory, zCountryCode } from '@/api/generated/zod.gen';
-import { PendingScreen } from '@/components/staff/PendingScreen';
 import { RuleEditor } from '@/components/staff/RuleEditor';
-import { ALL_DESTINATIONS, findRule, getItemSubject, ruleScopeSchema } from '@/domain/customsRule';
+import { PendingScreen } from '@/components/ui/PendingScreen';
+import {
+  ALL_DESTINATIONS,
+  findRule,
+  getItemSubject,
+  ruleScopeSchema,
+} from '@/domain/staff/customsRule';
 import { useCustomsRules } from '@/features/staff/customsRules';
 
 const paramsSchema = z.union([

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { zCategory } from '@/api/generated/zod.gen';
-import { DebouncedSearchField } from '@/components/orders/DebouncedSearchField';
 import { ItemKindSheet } from '@/components/staff/ItemKindSheet';
 import { RuleCard } from '@/components/staff/RuleCard';
 import { RuleScopePicker } from '@/components/staff/RuleScopePicker';
 import { Banner } from '@/components/ui/Banner';
+import { DebouncedSearchField } from '@/components/ui/DebouncedSearchField';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { PaginatedList } from '@/components/ui/PaginatedList';
@@ -17,10 +17,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import {
   ALL_DESTINATIONS,
   buildRuleRows,
-  ruleScopeSchema,
   type RuleRow,
+  ruleScopeSchema,
   type RuleSubject,
-} from '@/domain/customsRule';
+} from '@/domain/staff/customsRule';
 import { useCustomsRules } from '@/features/staff/customsRules';
 
 const getRowKey = (row: RuleRow) =>

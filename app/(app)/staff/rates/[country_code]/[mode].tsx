@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { zCountryCode, zMode } from '@/api/generated/zod.gen';
-import { PendingScreen } from '@/components/staff/PendingScreen';
 import { RateCardEditor } from '@/components/staff/RateCardEditor';
+import { PendingScreen } from '@/components/ui/PendingScreen';
 import { useRateCards } from '@/features/staff/rateCards';
 
 const paramsSchema = z.object({ country_code: zCountryCode, mode: zMode });

@@ -1,7 +1,0 @@
-import { router } from 'expo-router';
-
-import type { Order } from '@/api/generated';
-
-export function openOrder({ id }: Pick<Order, 'id'>): void {
-  router.navigate(`/orders/${id}`);
-}
