@@ -61,6 +61,11 @@ func (x *Index) FindCities(key string) []City {
 	return x.getCities(x.names.findExact(key))
 }
 
+// HasCityWithPrefix reports whether the key of any city's name starts with prefix.
+func (x *Index) HasCityWithPrefix(prefix string) bool {
+	return len(x.names.findPrefix(prefix).entries) > 0
+}
+
 // FindCitiesByPostcode returns the cities that the list has for a well-formed postcode.
 func (x *Index) FindCitiesByPostcode(countryCode, postcode string) []City {
 	key := BuildKey(postcode)
@@ -83,9 +88,12 @@ func (x *Index) FindCountry(key string) string {
 }
 
 func (x *Index) getCities(matches table) []City {
-	var cities []City
-	for _, match := range slices.CompactFunc(slices.Clone(matches.entries), func(a, b entry) bool { return a.cityIndex == b.cityIndex }) {
-		cities = append(cities, x.getCity(match.cityIndex))
+	cities := make([]City, 0, len(matches.entries))
+	for index, e := range matches.entries {
+		// Two names of one city can have the same key.
+		if index == 0 || e.cityIndex != matches.entries[index-1].cityIndex {
+			cities = append(cities, x.getCity(e.cityIndex))
+		}
 	}
 	return cities
 }

@@ -58,8 +58,8 @@ func listSpellings(name, countryCode string) []string {
 		}
 	}
 	for _, qualifier := range qualifiers[countryCode] {
-		if shortName, _, isFound := strings.Cut(name, qualifier); isFound {
-			spellings = append(spellings, shortName)
+		if shortName, rest, isFound := strings.Cut(name, qualifier); isFound {
+			spellings = append(spellings, shortName, shortName+rest) // Frankfurt, and Frankfurt/Main.
 		}
 	}
 	if countryCode == "DE" && strings.ContainsAny(name, "äöü") {

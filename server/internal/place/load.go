@@ -23,6 +23,8 @@ var (
 	placesArchive []byte
 	//go:embed data/area_names.csv
 	areaNamesCSV []byte
+	//go:embed data/city_names.csv
+	cityNamesCSV []byte
 )
 
 const (
@@ -36,11 +38,18 @@ const (
 // completePostcodeCountries have every postcode in the list, so a city with one there has no other.
 var completePostcodeCountries = []string{"AU", "FR", "TW", "US"}
 
+// cityID identifies a city in the data files.
+type cityID struct {
+	countryCode, regionName, name string
+}
+
 type indexBuilder struct {
 	index                        *Index
 	strings                      strings.Builder
 	names, innerWords, postcodes []entry
 	regionIndexes                map[Region]uint16
+	// pendingCityNames are the names from city_names.csv whose city has not been read yet.
+	pendingCityNames map[cityID][]string
 	// postcodeCount is the number of postcode rows after the latest city row.
 	postcodeCount int
 }
@@ -48,13 +57,19 @@ type indexBuilder struct {
 // LoadIndex reads the bundled list.
 func LoadIndex() (*Index, error) {
 	x := &Index{regionsByKey: map[string][]Region{}, countriesByKey: map[string]string{}}
-	builder := indexBuilder{index: x, regionIndexes: map[Region]uint16{}}
+	builder := indexBuilder{index: x, regionIndexes: map[Region]uint16{}, pendingCityNames: map[cityID][]string{}}
+	if err := readRows(bytes.NewReader(cityNamesCSV), builder.addCityNameRow); err != nil {
+		return nil, fmt.Errorf("read city_names.csv: %w", err)
+	}
 	places, err := gzip.NewReader(bytes.NewReader(placesArchive))
 	if err != nil {
 		return nil, fmt.Errorf("open places.csv.gz: %w", err)
 	}
 	if err := readRows(places, builder.addPlaceRow); err != nil {
 		return nil, fmt.Errorf("read places.csv.gz: %w", err)
+	}
+	if len(builder.pendingCityNames) > 0 {
+		return nil, fmt.Errorf("city_names.csv has cities that are not in places.csv.gz: %v", builder.pendingCityNames)
 	}
 	x.addStandardCountryNames()
 	if err := readRows(bytes.NewReader(areaNamesCSV), x.addAreaNameRow); err != nil {
@@ -88,8 +103,13 @@ func readRows(source io.Reader, addRow func(row []string) error) error {
 	}
 }
 
+func (b *indexBuilder) addCityNameRow(row []string) error {
+	b.pendingCityNames[cityID{countryCode: row[0], regionName: row[1], name: row[2]}] = strings.Split(row[3], "|")
+	return nil
+}
+
 func (b *indexBuilder) addPlaceRow(row []string) error {
-	countryCode, name, postcode, alternateNames := row[0], row[1], row[4], row[8]
+	countryCode, name, regionName, regionCode, postcode, alternateNames := row[0], row[1], row[2], row[3], row[4], row[8]
 	if postcode != "" {
 		b.addPostcode(countryCode, postcode)
 		return nil
@@ -102,12 +122,15 @@ func (b *indexBuilder) addPlaceRow(row []string) error {
 	}
 	b.index.cities = append(b.index.cities, cityRecord{
 		name: b.addString(name), lat: lat, lng: lng, weight: calculateWeight(population),
-		regionIndex: b.addRegion(Region{CountryCode: countryCode, Name: row[2], Code: row[3]}),
+		regionIndex: b.addRegion(Region{CountryCode: countryCode, Name: regionName, Code: regionCode}),
 	})
 	b.postcodeCount = 0
 
 	b.addName(name)
-	for _, spelling := range listSpellings(name, countryCode) {
+	id := cityID{countryCode: countryCode, regionName: regionName, name: name}
+	spellings := append(listSpellings(name, countryCode), b.pendingCityNames[id]...)
+	delete(b.pendingCityNames, id)
+	for _, spelling := range spellings {
 		b.names = append(b.names, b.newEntry(b.addString(BuildKey(spelling))))
 	}
 	for alternateName := range strings.FieldsFuncSeq(alternateNames, func(r rune) bool { return r == '|' }) {

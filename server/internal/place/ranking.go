@@ -9,6 +9,8 @@ const (
 	exactBonus         = 2.5
 	areaBonus          = 1
 	partialAreaPenalty = -2.5
+	removedRankPenalty = -1
+	regionCityPenalty  = -2
 	innerWordPenalty   = -2.5
 	typoPenalty        = -4
 	// typoMargin is how far below the best literal match a corrected one may score and still be suggested.

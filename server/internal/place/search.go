@@ -4,44 +4,25 @@ import (
 	"math"
 	"slices"
 	"strings"
-	"unicode"
-	"unicode/utf8"
 
 	"guixa/server/internal/api"
 )
 
-// minimumWordLength is the shortest key to correct: one edit turns a shorter one into too many names.
-const minimumWordLength = 4
-
-// regionFilter reports whether a region's cities may match.
-type regionFilter func(region *Region) bool
-
-// nameQuery is one reading of a query: the start of a city's name, and where the city must be.
-type nameQuery struct {
-	key    string
-	filter regionFilter
-	bonus  float32
-}
+const (
+	// minimumWordLength is the shortest key to correct: one edit turns a shorter one into too many names.
+	minimumWordLength = 4
+	// regionCodeLength is that of a code such as LA, which is more often a word or the start of a name.
+	regionCodeLength = 2
+)
 
 // Search suggests places for a partly typed city or postcode, best match first. An empty countryCode searches every country.
 func (x *Index) Search(query, countryCode string) api.PlaceList {
 	inCountry := func(region *Region) bool { return countryCode == "" || region.CountryCode == countryCode }
-	var postcodeWords, nameWords []string
-	for _, word := range splitWords(query) {
-		if containsDigit(word) && isASCII(word) {
-			postcodeWords = append(postcodeWords, word)
-		} else {
-			nameWords = append(nameWords, word)
-		}
-	}
-
-	matches := x.searchPostcodes(strings.Join(postcodeWords, ""), inCountry)
+	postcodeKey, nameWords := splitQuery(query)
+	matches := x.searchPostcodes(postcodeKey, inCountry)
 	if len(nameWords) > 0 {
 		nameKey := strings.Join(nameWords, "")
-		namedMatches := slices.DeleteFunc(slices.Clone(matches), func(m match) bool {
-			cityKey := BuildKey(x.getString(x.cities[m.cityIndex].name))
-			return !strings.HasPrefix(cityKey, nameKey) && !strings.Contains(nameKey, cityKey)
-		})
+		namedMatches := slices.DeleteFunc(slices.Clone(matches), func(m match) bool { return !x.describesCity(nameKey, m.cityIndex) })
 		if len(namedMatches) == 0 {
 			namedMatches = x.searchNames(nameWords, inCountry)
 		}
@@ -58,8 +39,12 @@ func (x *Index) Search(query, countryCode string) api.PlaceList {
 	return api.PlaceList{Items: items}
 }
 
-func containsDigit(value string) bool {
-	return strings.ContainsFunc(value, unicode.IsDigit)
+// describesCity reports whether key, typed beside a postcode, names the postcode's city, region or country.
+func (x *Index) describesCity(key string, cityIndex uint32) bool {
+	city := x.getCity(cityIndex)
+	cityKey := BuildKey(city.Name)
+	return strings.HasPrefix(cityKey, key) || strings.Contains(key, cityKey) ||
+		slices.Contains(x.FindRegions(key), city.Region) || x.FindCountry(key) == city.Region.CountryCode
 }
 
 func (x *Index) searchPostcodes(key string, filter regionFilter) []match {
@@ -92,18 +77,59 @@ func (x *Index) searchPostcodes(key string, filter regionFilter) []match {
 func (x *Index) searchNames(words []string, filter regionFilter) []match {
 	best := ranking{index: x, minimumScore: -math.MaxFloat32}
 	queries := x.listNameQueries(words, filter)
+	bareWords := removeRanks(words)
+	if len(bareWords) < len(words) {
+		for _, query := range x.listNameQueries(bareWords, filter) {
+			query.bonus += removedRankPenalty
+			queries = append(queries, query)
+		}
+	}
 	for _, query := range queries {
 		x.rankNames(&best, x.names.findPrefix(query.key), query)
 		query.bonus += innerWordPenalty
 		x.rankNames(&best, x.innerWords.findPrefix(query.key), query)
 	}
+	x.rankRegionCities(&best, strings.Join(bareWords, ""), filter)
 	if len(best.matches) > 0 {
 		best.minimumScore = best.matches[0].score - typoMargin
 	}
 	for _, query := range queries {
 		x.rankCorrections(&best, query)
 	}
+	if len(best.matches) == 0 {
+		x.rankLeadingName(&best, bareWords, filter)
+	}
 	return best.matches
+}
+
+// rankRegionCities suggests the cities of the region that key names, since the list has no entry for a region itself.
+func (x *Index) rankRegionCities(best *ranking, key string, filter regionFilter) {
+	if len(key) <= regionCodeLength {
+		return
+	}
+	for _, region := range x.FindRegions(key) {
+		if !filter(&region) {
+			continue
+		}
+		regionIndex := slices.Index(x.regions, region)
+		for cityIndex := range x.cities {
+			if city := &x.cities[cityIndex]; int(city.regionIndex) == regionIndex {
+				//nolint:gosec // The list has under a million cities.
+				best.add(match{score: city.weight + regionCityPenalty, cityIndex: uint32(cityIndex), postcode: city.onlyPostcode})
+			}
+		}
+	}
+}
+
+// rankLeadingName suggests the city with the longest name at the start of words. The rest is an unlisted district.
+func (x *Index) rankLeadingName(best *ranking, words []string, filter regionFilter) {
+	key := strings.Join(words, "")
+	for _, offset := range slices.Backward(listSplitOffsets(words)) {
+		if offset < minimumWordLength || len(best.matches) > 0 {
+			return
+		}
+		x.rankNames(best, x.names.findExact(key[:offset]), nameQuery{key: key[:offset], filter: filter})
+	}
 }
 
 func (x *Index) rankNames(best *ranking, names table, query nameQuery) {
@@ -143,61 +169,4 @@ func (x *Index) rankCorrections(best *ranking, query nameQuery) {
 		}
 		names = names.findPrefix(key[:index+1])
 	}
-}
-
-// listNameQueries reads words as a name alone, as a name before its region or country, and as a name after its region.
-func (x *Index) listNameQueries(words []string, filter regionFilter) []nameQuery {
-	key := strings.Join(words, "")
-	queries := []nameQuery{{key: key, filter: filter}}
-	addQuery := func(nameKey string, regions []Region, countryCode string, bonus float32) {
-		if len(regions) > 0 || countryCode != "" {
-			queries = append(queries, nameQuery{key: nameKey, bonus: bonus, filter: func(region *Region) bool {
-				return filter(region) && (region.CountryCode == countryCode || slices.Contains(regions, *region))
-			}})
-		}
-	}
-	offsets := listSplitOffsets(words)
-	for index, offset := range offsets {
-		head, tail := key[:offset], key[offset:]
-		if len(x.names.findExact(head).entries) > 0 {
-			// The name is whole, so the region after it may be partly typed.
-			addQuery(head, x.findRegionsByPrefix(tail), "", partialAreaPenalty)
-		}
-		addQuery(head, x.FindRegions(tail), x.FindCountry(tail), areaBonus)
-		if len(head) > 2 { // A two-letter code at the start is more often a word, as in La Mesa.
-			addQuery(tail, x.FindRegions(head), "", 0)
-		}
-		for _, countryOffset := range offsets[index+1:] {
-			if x.FindCountry(key[countryOffset:]) != "" {
-				addQuery(head, x.FindRegions(key[offset:countryOffset]), "", areaBonus)
-			}
-		}
-	}
-	return queries
-}
-
-// listSplitOffsets returns the offsets in the joined words at which one name can end and another start.
-func listSplitOffsets(words []string) []int {
-	var offsets []int
-	wordOffset := 0
-	for _, word := range words {
-		for offset, r := range word {
-			// Other scripts than Latin may have no spaces.
-			if wordOffset+offset > 0 && (offset == 0 || r >= utf8.RuneSelf) {
-				offsets = append(offsets, wordOffset+offset)
-			}
-		}
-		wordOffset += len(word)
-	}
-	return offsets
-}
-
-func (x *Index) findRegionsByPrefix(prefix string) []Region {
-	var regions []Region
-	for key, namedRegions := range x.regionsByKey {
-		if strings.HasPrefix(key, prefix) {
-			regions = append(regions, namedRegions...)
-		}
-	}
-	return regions
 }

@@ -18,6 +18,8 @@ type nameCandidate struct {
 	withTitles span
 	// isDelimited is false when the street follows with only a space between.
 	isDelimited bool
+	// precedesStreet is set when a house number, an address word or a street's name follows.
+	precedesStreet bool
 }
 
 // followsSurname reports whether the word at index continues a name, in the same case as the words before it.
@@ -60,11 +62,17 @@ func (m message) readName(start int, countryCode string) nameCandidate {
 		next.kind == kindNumber && countryCode != "" && !houseNumberFirstCountries[countryCode] && !m.startsStreet(name.end)
 	if !isDelimited && endsWithStreet && name.countTokens() > 0 {
 		name.end--
+		for name.countTokens() > 0 && m.tokens[name.end].gap == "-" { // Friedrich-Ebert-Straße
+			name.end--
+		}
 	}
 	if name.countTokens() > maxNameWordCount {
 		return nameCandidate{}
 	}
-	return nameCandidate{span: name, withTitles: span{start, name.end}, isDelimited: isDelimited}
+	following := m.getToken(name.end)
+	precedesStreet := following.kind == kindNumber && m.startsStreet(name.end) || isAddressWord(following.key) ||
+		streetTypes[next.key] || m.startsAddressPhrase(name.end)
+	return nameCandidate{span: name, withTitles: span{start, name.end}, isDelimited: isDelimited, precedesStreet: precedesStreet}
 }
 
 // startsStreet reports whether the number at index is followed by a street's name.
@@ -78,14 +86,28 @@ func (m message) canExtendName(name span) bool {
 	if next.kind != kindWord || next.isChat || m.fields[name.end] != fieldNone {
 		return false
 	}
+	if m.startsAddressPhrase(name.end) {
+		return false
+	}
 	if name.countTokens() == 0 {
-		return !isAddressWord(next.key) || m.tokens[name.start].label == fieldName && !unitWords[next.key]
+		isDoctor := next.key == "dr" && m.isBoundary(name.start) && !m.containsNumber(m.getSegment(name.start))
+		return !isAddressWord(next.key) || next.isGivenName || isDoctor || m.tokens[name.start].label == fieldName && !unitWords[next.key]
 	}
 	// A list of names can put the surname first, as in "Nguyen, Thi Kim".
 	rest := m.getSegment(name.end)
 	isAfterComma := name.countTokens() == 1 && surnames[m.tokens[name.start].key] && next.gap == ", " &&
 		m.getToken(rest.end).gapKind == gapNewline && !m.containsNumber(rest)
 	return (next.gapKind < gapDelimiter || isAfterComma) && (!isAddressWord(next.key) || next.isGivenName)
+}
+
+// startsAddressPhrase reports whether the word at index starts a phrase such as "U5", "c/o" or "An der Alster 6".
+func (m message) startsAddressPhrase(index int) bool {
+	first, second := m.getToken(index), m.getToken(index+1)
+	if first.kind == kindWord && len(first.text) == 1 {
+		return second.kind == kindNumber && second.gapKind <= gapJoiner || second.gap == "/"
+	}
+	prefix, _ := matchPhrase(m, index, streetPrefixes)
+	return prefix.countTokens() > 0 && m.containsNumber(m.getSegment(index))
 }
 
 func (m message) readCJKName(start int) nameCandidate {
@@ -110,10 +132,19 @@ func (m message) readCJKName(start int) nameCandidate {
 	return candidate
 }
 
-// findLabelledName returns the name after a label, unless a place's name may be part of it.
-func (m message) findLabelledName() nameCandidate {
+// assignLabelledName assigns and returns the labelled name, joined in the text's order with a surname that has its own label.
+func (m message) assignLabelledName() string {
+	first, second := m.findLabelledName(fieldName), m.findLabelledName(fieldSurname)
+	if second.start < first.start {
+		first, second = second, first
+	}
+	return strings.TrimSpace(m.assignName(first) + " " + m.assignName(second))
+}
+
+// findLabelledName returns the name after a label of f, unless a place's name may be part of it.
+func (m message) findLabelledName(f field) nameCandidate {
 	for index, t := range m.tokens {
-		if t.label == fieldName && m.fields[index] == fieldNone {
+		if t.label == f && m.fields[index] == fieldNone {
 			if name := m.readName(index, ""); name.countTokens() > 0 && m.isBoundary(name.withTitles.end) {
 				return name
 			}
@@ -154,7 +185,7 @@ func (m message) canStartName(index int, countryCode string) bool {
 	if t.gapKind != gapSpace || countryCode == "VN" || previous.kind == kindWord && !isStreetWord(previous.key) {
 		return false
 	}
-	followsCJK := slices.ContainsFunc(m.tokens[:index], func(t token) bool { return t.kind == kindCJK })
+	followsCJK := slices.ContainsFunc(m.tokens[:index], func(t *token) bool { return t.kind == kindCJK })
 	return surnames[t.key] || followsCJK && m.isNextToPhone(m.getSegment(index))
 }
 
@@ -164,8 +195,10 @@ func (m message) scoreName(name nameCandidate, countryCode string) float64 {
 	hasSurname := !isSingleWord && (surnames[words[0].key] || surnames[words[len(words)-1].key])
 	isFirst, isLast := !m.containsAddress(span{0, outer.start}), !m.containsAddress(span{outer.end, len(m.tokens)})
 	isLabelled := m.tokens[outer.start].label == fieldName
-	precedesStreet := m.getToken(outer.end).kind == kindNumber && m.startsStreet(outer.end) || isAddressWord(m.getToken(outer.end).key)
-	if !name.isDelimited && !isLabelled && !hasSurname && (isCJK || isSingleWord || !precedesStreet) {
+	if isSingleWord && len(words[0].text) == 1 {
+		return 0
+	}
+	if !name.isDelimited && !isLabelled && !hasSurname && (isCJK || isSingleWord || !name.precedesStreet) {
 		return 0
 	}
 	if isFirst && isLast && !hasSurname && !isLabelled && !slices.Contains(m.fields, fieldPhone) {

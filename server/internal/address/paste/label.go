@@ -4,13 +4,12 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"unicode"
 )
 
 // assignLabels marks each label, and notes its field on the token after it.
 func (m message) assignLabels(mentions mentions) {
 	for index := 0; index < len(m.tokens); index++ {
-		label, rule := matchPhrase(m, index, labelRules)
+		label, rule := m.matchLabel(index)
 		if label.countTokens() == 0 || !m.isUnassigned(label) {
 			continue
 		}
@@ -21,7 +20,7 @@ func (m message) assignLabels(mentions mentions) {
 			index = end - 1
 			continue
 		}
-		if label.end == len(m.tokens) || !m.followsColon(label.end) && (rule.needsColon || !m.isLabelWithoutColon(label, rule.field, mentions)) {
+		if label.end == len(m.tokens) || !m.isLabel(label, rule, mentions) {
 			continue
 		}
 		if rule.field == fieldRemark {
@@ -32,6 +31,21 @@ func (m message) assignLabels(mentions mentions) {
 		}
 		index = label.end - 1
 	}
+}
+
+// matchLabel returns the label phrase at start, with its modifier. It is empty without a match.
+func (m message) matchLabel(start int) (span, labelRule) {
+	if label, rule := matchPhrase(m, start, labelRules); label.countTokens() > 0 {
+		return label, rule
+	}
+	modifier, _ := matchPhrase(m, start, labelModifiers)
+	// After another word, a modifier such as "My" is the end of a name.
+	if modifier.countTokens() > 0 && (m.isBoundary(start) || m.tokens[start].kind == kindCJK) && !m.isBoundary(modifier.end) {
+		if label, rule := matchPhrase(m, modifier.end, labelRules); label.countTokens() > 0 {
+			return span{start, label.end}, rule
+		}
+	}
+	return span{}, labelRule{}
 }
 
 // assignLabel includes the number of a list item, as in "2. Địa chỉ:".
@@ -48,19 +62,24 @@ func (m message) followsColon(index int) bool {
 	return strings.ContainsAny(m.getToken(index).gap, ":=")
 }
 
-// findSentenceColon returns the index after the colon that ends a chat phrase at start, as in "Gửi cho em gái mình:", or 0.
+// findSentenceColon returns the index after the colon that ends a phrase of chat at start, as in "Gửi cho em gái mình:", or 0.
 func (m message) findSentenceColon(start int) int {
-	if first := m.getToken(start); !first.isChat || first.gapKind != gapSpace || m.skipTitle(start) > start && isCapitalized(m.tokens[start+1]) {
+	first := m.getToken(start)
+	if first.gapKind != gapSpace || first.kind != kindWord || m.skipTitle(start) > start && isCapitalized(m.tokens[start+1]) {
 		return 0
 	}
 	phrase := m.getSegment(start)
-	for index := phrase.start; index < phrase.end; index++ {
-		if other, rule := matchPhrase(m, index, labelRules); other.end == phrase.end && !rule.needsColon {
-			return 0
-		}
-	}
 	if m.containsNumber(phrase) || !m.followsColon(phrase.end) {
 		return 0
+	}
+	if couldBeValue := isCapitalized(first) || m.startsPhone(phrase.end); couldBeValue && !first.isChat {
+		return 0
+	}
+	for index := phrase.start; index < phrase.end; index++ {
+		// The colon then belongs to the next label.
+		if other, rule := matchPhrase(m, index, labelRules); other.end == phrase.end && (!rule.needsColon || !first.isChat) {
+			return 0
+		}
 	}
 	return phrase.end
 }
@@ -90,10 +109,14 @@ func (m message) extendLabel(label span, f field, mentions mentions) span {
 			label.end++
 		case qualifier.countTokens() > 0 && (next.key != "no" || f == fieldPhone):
 			label.end = qualifier.end
+		case next.kind == kindNumber && len(next.text) == 1 && m.followsColon(label.end+1): // Address line 2:
+			label.end++
 		case next.gap == "/" && alternativeRule.field == f:
 			label.end = alternative.end
 		case next.isChat && countryPrepositions[next.key] && countryEnd > 0:
 			label.end = countryEnd
+		case f != fieldName && mentions.findCountryEnd(label.end) > 0 && m.followsColon(mentions.findCountryEnd(label.end)): // SĐT Hàn:
+			label.end = mentions.findCountryEnd(label.end)
 		default:
 			return label
 		}
@@ -101,7 +124,23 @@ func (m message) extendLabel(label span, f field, mentions mentions) span {
 	return label
 }
 
-// isLabelWithoutColon reports whether the text around a phrase shows that it is a label.
+// isLabel reports whether the text around a phrase of rule shows that it is a label.
+func (m message) isLabel(label span, rule labelRule, mentions mentions) bool {
+	isAbbreviated := m.tokens[label.start].gapKind == gapNewline && m.tokens[label.end].gap == ". "
+	switch {
+	case !rule.needsColon:
+		return m.followsColon(label.end) || m.isLabelWithoutColon(label, rule.field, mentions)
+	case !m.followsColon(label.end) && !isAbbreviated:
+		return false
+	case rule.field == fieldPhone:
+		return m.isBoundary(label.start) && m.startsPhone(label.end)
+	default:
+		first := m.tokens[label.start]
+		canBeGivenName := label.countTokens() == 1 && givenNameLabels[first.key] && !first.isChat
+		return !canBeGivenName || !m.followsSurname(label.start) && !m.startsPhone(label.end)
+	}
+}
+
 func (m message) isLabelWithoutColon(label span, f field, mentions mentions) bool {
 	first, value := m.tokens[label.start], m.tokens[label.end]
 	if first.isGivenName && label.countTokens() == 1 {
@@ -109,7 +148,7 @@ func (m message) isLabelWithoutColon(label span, f field, mentions mentions) boo
 	}
 	switch f {
 	case fieldPhone:
-		return m.countDigits(m.getDigitRun(label.end)) >= minPhoneDigitCount
+		return m.startsPhone(label.end)
 	case fieldPostcode:
 		return value.kind == kindNumber || m.getToken(label.end+1).kind == kindNumber
 	case fieldCity, fieldRegion, fieldCountry:
@@ -117,11 +156,7 @@ func (m message) isLabelWithoutColon(label span, f field, mentions mentions) boo
 	default:
 		isWashingtonDC := first.key == "dc" && m.getToken(label.start-1).key == "washington"
 		isStreetName := first.text == "Ten" && !m.isBoundary(label.start) && m.getToken(label.start-1).kind == kindNumber &&
-			slices.ContainsFunc(m.tokens[label.end:min(label.end+2, len(m.tokens))], func(t token) bool { return streetTypes[t.key] })
+			slices.ContainsFunc(m.tokens[label.end:min(label.end+2, len(m.tokens))], func(t *token) bool { return streetTypes[t.key] })
 		return !isWashingtonDC && !isStreetName && !m.getToken(m.skipTitle(label.end)).isChat
 	}
-}
-
-func isCapitalized(t token) bool {
-	return strings.IndexFunc(t.text, unicode.IsUpper) == 0
 }

@@ -40,11 +40,11 @@ type locality struct {
 	score    float64
 }
 
-func (l locality) hasCity() bool {
+func (l *locality) hasCity() bool {
 	return l.city.countTokens() > 0
 }
 
-func (l locality) getRegion() place.Region {
+func (l *locality) getRegion() place.Region {
 	return cmp.Or(l.region.region, l.city.city.Region)
 }
 
@@ -84,19 +84,19 @@ func (m message) findLocality(mentions *countryMentions, postcodes []postcodeMen
 }
 
 // endsValue reports whether a boundary, a postcode or the country follows s.
-func (f localityFinder) endsValue(s span) bool {
+func (f *localityFinder) endsValue(s span) bool {
 	return f.isBoundary(s.end) ||
 		slices.ContainsFunc(f.postcodes, func(p postcodeMention) bool { return p.start == s.end }) ||
 		slices.ContainsFunc(f.countryNames, func(name span) bool { return name.start == s.end })
 }
 
 // isCompleteRegion rules out words of a sentence or a name that spell a region's code, such as "in" and "La".
-func (f localityFinder) isCompleteRegion(mention regionMention) bool {
+func (f *localityFinder) isCompleteRegion(mention regionMention) bool {
 	written := f.getText(mention.span)
 	return f.endsValue(mention.span) || len(written) > 2 || written == strings.ToUpper(written)
 }
 
-func (f localityFinder) scoreRegionAlone(mention regionMention) float64 {
+func (f *localityFinder) scoreRegionAlone(mention regionMention) float64 {
 	return sumScores(
 		term{f.tokens[mention.start].label == fieldRegion, labelScore},
 		term{f.tokens[mention.start].kind == kindCJK && mention.countTokens() > 2, 2},
@@ -105,7 +105,7 @@ func (f localityFinder) scoreRegionAlone(mention regionMention) float64 {
 	)
 }
 
-func (f localityFinder) scoreCity(mention cityMention) float64 {
+func (f *localityFinder) scoreCity(mention cityMention) float64 {
 	city, first, previous := mention.city, f.tokens[mention.start], f.getToken(mention.start-1)
 	followsStreet := isStreetWord(previous.key) || previous.kind == kindNumber
 	return city.Weight/2 + sumScores(
@@ -115,7 +115,7 @@ func (f localityFinder) scoreCity(mention cityMention) float64 {
 		term{mention.hasSuffix, 2},
 		term{f.containsNumber(span{0, mention.start}), 1},
 		term{isOwnRegion(city), 1},
-		term{isOwnRegion(city) && municipalityCountries[f.countryCode], 4},
+		term{isOwnRegion(city) && municipalityCountries[f.countryCode], 5},
 	)
 }
 
@@ -125,7 +125,7 @@ func isOwnRegion(city place.City) bool {
 }
 
 // addRegion adds the mention of the city's region, and lowers the score when the text gives the city another region.
-func (f localityFinder) addRegion(l locality) locality {
+func (f *localityFinder) addRegion(l locality) locality {
 	var bestScore float64
 	var isContradicted bool
 	for _, mention := range f.regions {
@@ -143,14 +143,15 @@ func (f localityFinder) addRegion(l locality) locality {
 	return l
 }
 
-func (f localityFinder) addPostcode(l locality) locality {
+func (f *localityFinder) addPostcode(l locality) locality {
 	var bestScore float64
-	for _, p := range f.postcodes {
+	for index := range f.postcodes {
+		p := &f.postcodes[index]
 		if p.overlaps(l.city.span) || p.overlaps(l.region.span) {
 			continue
 		}
-		if score := f.scorePostcode(p, l); score >= max(bestScore, minPostcodeScore) {
-			l.postcode, bestScore = p, score
+		if score := f.scorePostcode(p, &l); score >= max(bestScore, minPostcodeScore) {
+			l.postcode, bestScore = *p, score
 		}
 	}
 	l.score += bestScore
@@ -169,7 +170,7 @@ func (m message) findUnlistedCity(l locality, countryCode string) span {
 			city.start--
 		}
 	}
-	isAddressPart := func(t token) bool { return t.kind != kindWord || t.isChat || isStreetWord(t.key) }
+	isAddressPart := func(t *token) bool { return t.kind != kindWord || t.isChat || isStreetWord(t.key) }
 	if city.countTokens() > maxWordCount || !m.isUnassigned(city) || !m.containsNumber(span{0, city.start}) ||
 		slices.ContainsFunc(m.tokens[city.start:city.end], isAddressPart) {
 		return span{}

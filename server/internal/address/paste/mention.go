@@ -32,22 +32,32 @@ type countryMentions struct {
 // mentions are keyed by country code.
 type mentions map[string]*countryMentions
 
-// maxMentionCount bounds the work on a text that is a list of names rather than an address.
-const maxMentionCount = 150
+// These bound the work on a text that is a list of names rather than an address.
+const (
+	// maxMentionCount is for the cities, and for the regions, of one country.
+	maxMentionCount     = 150
+	maxCityMentionCount = 600
+)
 
 func (m message) findMentions(places *place.Index) mentions {
-	found := mentions{}
+	found, cityCount := mentions{}, 0
 	for start, first := range m.tokens {
-		isInsideCompound := first.kind == kindWord && first.gap == "-" && m.getToken(start-1).kind == kindWord &&
+		isInsideCompound := first.kind == kindWord && first.gap == "-" && first.gapKind == gapJoiner && m.getToken(start-1).kind == kindWord &&
 			!citySuffixes[m.getToken(start-1).key]
 		if isInsideCompound {
 			continue
 		}
+		canBeCity := true
 		for s, key := range m.listPhrases(start) {
 			if utf8.RuneCountInString(key) < 2 || m.isStreetName(s) {
 				continue
 			}
-			m.addCityMentions(found, places, s, key)
+			if canBeCity && cityCount < maxCityMentionCount {
+				cities := findCities(places, key, s.countTokens())
+				m.addCityMentions(found, cities, s)
+				cityCount += len(cities)
+				canBeCity = places.HasCityWithPrefix(key)
+			}
 			for _, region := range places.FindRegions(key) {
 				if country := found.getCountry(region.CountryCode); len(country.regions) < maxMentionCount {
 					country.regions = append(country.regions, regionMention{s, region})
@@ -71,14 +81,22 @@ func (m message) isStreetName(s span) bool {
 		next.text != "CT" && next.text != "ct" // Connecticut follows a city.
 }
 
-func (m message) addCityMentions(found mentions, places *place.Index, s span, key string) {
+// findCities returns the cities with this key. A single word can end with the city's rank, as in Koshigayashi.
+func findCities(places *place.Index, key string, wordCount int) []place.City {
 	cities := places.FindCities(key)
-	hasSuffix := citySuffixes[m.tokens[s.end-1].key]
-	for _, suffix := range []string{"shi", "ku", "si"} {
-		if name, isFound := strings.CutSuffix(key, suffix); isFound && len(cities) == 0 && s.countTokens() == 1 {
-			cities = slices.DeleteFunc(places.FindCities(name), func(c place.City) bool { return !eastAsianCountries[c.Region.CountryCode] })
+	if len(cities) > 0 || wordCount > 1 {
+		return cities
+	}
+	for _, suffix := range joinedCitySuffixes {
+		if name, isFound := strings.CutSuffix(key, suffix); isFound {
+			return slices.DeleteFunc(places.FindCities(name), func(c place.City) bool { return !eastAsianCountries[c.Region.CountryCode] })
 		}
 	}
+	return nil
+}
+
+func (m message) addCityMentions(found mentions, cities []place.City, s span) {
+	hasSuffix := citySuffixes[m.tokens[s.end-1].key]
 	cityCounts := map[string]int{}
 	for _, city := range cities {
 		cityCounts[city.Region.CountryCode]++

@@ -41,6 +41,8 @@ const (
 	fieldNone field = iota
 	fieldLabel
 	fieldName
+	// fieldSurname is only announced by labels. Its value becomes part of fieldName.
+	fieldSurname
 	fieldPhone
 	fieldStreet
 	fieldCity
@@ -80,7 +82,7 @@ func (s span) countTokens() int {
 // message is a pasted text, and the field to which each of its tokens is assigned so far.
 type message struct {
 	source string
-	tokens []token
+	tokens []*token
 	fields []field
 }
 
@@ -94,27 +96,72 @@ func newMessage(pasted string) message {
 	source = spacesPattern.ReplaceAllString(digitDashPattern.ReplaceAllString(source, "$1-"), " ")
 	m := message{source: source, tokens: splitTokens(source)}
 	m.fields = make([]field, len(m.tokens))
-	hasCapitals := strings.ContainsFunc(source, unicode.IsUpper)
-	var previous token
-	for index := range m.tokens {
-		t := &m.tokens[index]
+	for index, t := range m.tokens {
+		previous := m.getToken(index - 1)
 		t.text, t.gap = source[t.start:t.end], source[previous.end:t.start]
-		t.key, t.gapKind = place.BuildKey(t.text), classifyGap(previous, *t)
-		t.isGivenName = ambiguousGivenNames[strings.ToLower(t.text)] && (isCapitalized(*t) || !hasCapitals) && m.followsSurname(index)
-		t.isChat = !t.isGivenName && (chatWords[strings.ToLower(t.text)] || hasCapitals && lowerCaseChatWords[t.text])
-		previous = *t
+		t.key, t.gapKind = place.BuildKey(t.text), classifyGap(previous, t)
 	}
+	m.markHyphenDelimiters()
+	m.markNamesAndChat()
 	return m
 }
 
-func splitTokens(source string) []token {
-	var tokens []token
+func (m message) markNamesAndChat() {
+	hasCapitals := strings.ContainsFunc(m.source, unicode.IsUpper)
+	for index, t := range m.tokens {
+		word := strings.ToLower(t.text)
+		if ambiguousGivenNames[word] && (isCapitalized(t) || !hasCapitals) {
+			t.isGivenName = m.followsSurname(index) || isAddressWord(t.key) && !m.isUsedAsAddressWord(index)
+		}
+		t.isChat = !t.isGivenName && (chatWords[word] || hasCapitals && lowerCaseChatWords[t.text])
+	}
+}
+
+// isUsedAsAddressWord tells "phong 301" (a room) and "12 Le Loi, phuong Ben Nghe" (a ward) from the names Phong and Phuong.
+func (m message) isUsedAsAddressWord(index int) bool {
+	next := m.getToken(index + 1)
+	if next.gapKind >= gapDelimiter {
+		return false
+	}
+	isWard := strings.EqualFold(m.tokens[index].text, "phuong") && next.kind == kindWord && m.containsNumber(span{0, index}) && !surnames[next.key]
+	return isWard || next.kind == kindNumber && !m.startsPhone(index+1)
+}
+
+// markHyphenDelimiters handles a text that separates its fields with bare hyphens, as in "Lan-12 Oak St-Houston-TX".
+func (m message) markHyphenDelimiters() {
+	var hyphenated []*token
+	var hasDelimiter bool
+	for index, t := range m.tokens {
+		previous := m.getToken(index - 1)
+		if t.gap != "-" || isAddressWord(t.key) || citySuffixes[t.key] || regionSuffixes[t.key] {
+			continue
+		}
+		touchesPhone := previous.kind == kindNumber && len(previous.text) > minPhoneDigitCount+1 || t.kind == kindNumber && len(t.text) > minPhoneDigitCount+1
+		joinsWordToNumber := previous.kind == kindWord && len(previous.text) > 1 && !isAddressWord(previous.key) && t.kind == kindNumber
+		if touchesPhone || previous.kind != kindNumber || t.kind != kindNumber {
+			hyphenated = append(hyphenated, t)
+		}
+		hasDelimiter = hasDelimiter || touchesPhone || joinsWordToNumber
+	}
+	if hasDelimiter && !strings.Contains(m.source, ",") {
+		for _, t := range hyphenated {
+			t.gapKind = gapDelimiter
+		}
+	}
+}
+
+func isCapitalized(t *token) bool {
+	return strings.IndexFunc(t.text, unicode.IsUpper) == 0
+}
+
+func splitTokens(source string) []*token {
+	var tokens []*token
 	previousKind := kindSeparator
 	for offset, r := range source {
 		kind := classifyRune(r)
 		if kind != kindSeparator {
 			if kind != previousKind || kind == kindCJK {
-				tokens = append(tokens, token{kind: kind, start: offset})
+				tokens = append(tokens, &token{kind: kind, start: offset})
 			}
 			tokens[len(tokens)-1].end = offset + len(string(r))
 		}
@@ -136,7 +183,7 @@ func classifyRune(r rune) tokenKind {
 	}
 }
 
-func classifyGap(previous, next token) gapKind {
+func classifyGap(previous, next *token) gapKind {
 	const maxAbbreviationLength = 3
 	gap := next.gap
 	endsSentence := strings.HasPrefix(gap, ". ") && next.kind != kindNumber && !isAddressWord(previous.key) &&
@@ -160,10 +207,13 @@ func (m message) clone() message {
 	return m
 }
 
-// getToken returns the token at index, or an empty token on a line of its own outside the message.
-func (m message) getToken(index int) token {
+// outsideToken is an empty token on a line of its own.
+var outsideToken = token{gapKind: gapNewline}
+
+// getToken returns the token at index, or outsideToken before the first token and after the last.
+func (m message) getToken(index int) *token {
 	if index < 0 || index >= len(m.tokens) {
-		return token{gapKind: gapNewline}
+		return &outsideToken
 	}
 	return m.tokens[index]
 }
@@ -218,7 +268,7 @@ func (m message) getSegment(start int) span {
 }
 
 func (m message) containsNumber(s span) bool {
-	return slices.ContainsFunc(m.tokens[s.start:s.end], func(t token) bool { return t.kind == kindNumber })
+	return slices.ContainsFunc(m.tokens[s.start:s.end], func(t *token) bool { return t.kind == kindNumber })
 }
 
 // matchPhrase returns the longest run of tokens from start whose joined keys are in phrases. It is empty without a match.
@@ -238,7 +288,7 @@ func (m message) listPhrases(start int) iter.Seq2[span, string] {
 	return func(yield func(span, string) bool) {
 		var key strings.Builder
 		for index := start; index < min(start+maxPhraseLength, len(m.tokens)); index++ {
-			t := &m.tokens[index]
+			t := m.tokens[index]
 			if t.kind == kindNumber || index > start && t.gapKind >= gapDelimiter && t.gap != " (" {
 				return
 			}

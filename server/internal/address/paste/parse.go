@@ -46,7 +46,7 @@ func Parse(places *place.Index, pasted, selectedCountry string) api.ParsedAddres
 	found := candidates{mentions: m.findMentions(places)}
 	m.assignLinks()
 	m.assignLabels(found.mentions)
-	contactName := m.assignName(m.findLabelledName())
+	contactName := m.assignLabelledName()
 	found.phones, found.postcodes = m.findPhoneCandidates(), m.findPostcodeCandidates()
 
 	best := m.readAsCountry(places, found, "")
@@ -143,7 +143,7 @@ func (r reading) buildLocalityFields() api.ParsedAddress {
 
 // assignLabelledValue assigns and returns the text after the label of f, unless the field is assigned already.
 func (m message) assignLabelledValue(f field) string {
-	start := slices.IndexFunc(m.tokens, func(t token) bool { return t.label == f })
+	start := slices.IndexFunc(m.tokens, func(t *token) bool { return t.label == f })
 	if start < 0 || m.fields[start] != fieldNone || slices.Contains(m.fields, f) {
 		return ""
 	}
@@ -162,7 +162,7 @@ func (m message) assignText(s span, f field) string {
 func (m message) buildLine() string {
 	for start := 0; start < len(m.tokens); {
 		segment := m.getSegment(start)
-		hasChat := slices.ContainsFunc(m.tokens[segment.start:segment.end], func(t token) bool { return t.isChat })
+		hasChat := slices.ContainsFunc(m.tokens[segment.start:segment.end], func(t *token) bool { return t.isChat })
 		if m.fields[start] == fieldNone && hasChat && !m.containsNumber(segment) {
 			m.assign(segment, fieldRemark)
 		}

@@ -12,6 +12,8 @@ import (
 const (
 	minPhoneDigitCount = 7
 	maxPhoneDigitCount = 17
+	// maxPhoneCandidateCount bounds the work on a text that is a list of numbers.
+	maxPhoneCandidateCount = 100
 	// maxPhoneAttemptCount bounds the calls of the phone library for one country.
 	maxPhoneAttemptCount = 8
 )
@@ -45,12 +47,16 @@ func (m message) countDigits(s span) int {
 	return digitCount
 }
 
+func (m message) startsPhone(index int) bool {
+	return m.countDigits(m.getDigitRun(index)) >= minPhoneDigitCount
+}
+
 // findPhoneCandidates returns the labelled candidates first, and then the longest.
 func (m message) findPhoneCandidates() []phoneCandidate {
 	var candidates []phoneCandidate
 	for index := 0; index < len(m.tokens); index++ {
 		run := m.getDigitRun(index)
-		for start := run.start; start < run.end; start++ {
+		for start := run.start; start < run.end && len(candidates) < maxPhoneCandidateCount; start++ {
 			for end := start + 1; end <= run.end && m.countDigits(span{start, end}) <= maxPhoneDigitCount; end++ {
 				if s := (span{start, end}); m.canBePhone(s, run) {
 					candidates = append(candidates, m.newPhoneCandidate(s, run))

@@ -12,7 +12,8 @@ type postcodeMention struct {
 	span
 	postcode string
 	// cities are those that the list has for the postcode.
-	cities []place.City
+	cities        []place.City
+	spellingScore float64
 }
 
 const (
@@ -27,8 +28,8 @@ const (
 var (
 	postcodePattern            = regexp.MustCompile(`(?i)^(?:\d{3,9}|\d{3}[ -]\d{2,4}|\d{5}-\d{4}|\d{4} ?[A-Z]{2}|` + distinctivePostcodes + `)$`)
 	distinctivePostcodePattern = regexp.MustCompile(`(?i)^(?:` + distinctivePostcodes + `)$`)
-	// countryPrefixes are written before a postcode, as in D-10115 and S560123.
-	countryPrefixes = newSet(`d f s`)
+	// postcodePrefixes are written before a country's postcodes, as in D-10115. T stands for the postal mark 〒.
+	postcodePrefixes = map[string]string{"DE": "d", "FR": "f", "JP": "t", "KR": "우", "SG": "s"}
 )
 
 // findPostcodeCandidates returns the runs of tokens that are written like a postcode of some country.
@@ -58,44 +59,59 @@ func (m message) findPostcodes(places *place.Index, candidates []span, countryCo
 			continue
 		}
 		if postcode, isValid := format.NormalizePostcode(m.getText(s)); isValid {
-			if m.tokens[s.start].gapKind <= gapJoiner && countryPrefixes[m.tokens[s.start-1].key] && m.getField(s.start-1) == fieldNone {
+			spellingScore := m.scorePostcodeSpelling(s, postcode)
+			if m.followsPostcodePrefix(s.start, countryCode) {
 				s.start--
+				spellingScore += 3
 			}
-			postcodes = append(postcodes, postcodeMention{s, postcode, places.FindCitiesByPostcode(countryCode, postcode)})
+			postcodes = append(postcodes, postcodeMention{s, postcode, places.FindCitiesByPostcode(countryCode, postcode), spellingScore})
 		}
 	}
 	return postcodes
+}
+
+func (m message) followsPostcodePrefix(index int, countryCode string) bool {
+	prefix, first := m.getToken(index-1), m.tokens[index]
+	isAttached := first.gapKind <= gapJoiner || eastAsianCountries[countryCode] && strings.Trim(first.gap, " ):") == ""
+	return index > 0 && isAttached && prefix.key == postcodePrefixes[countryCode] && prefix.gapKind >= gapSpace && m.fields[index-1] == fieldNone
 }
 
 func (p postcodeMention) isInRegion(region place.Region) bool {
 	return slices.ContainsFunc(p.cities, func(city place.City) bool { return city.Region == region })
 }
 
+// scorePostcodeSpelling weighs the evidence that the tokens of s are a postcode, whatever the city is.
+func (m message) scorePostcodeSpelling(s span, postcode string) float64 {
+	first := m.tokens[s.start]
+	return sumScores(
+		term{first.label == fieldPostcode || strings.ContainsAny(first.gap, "〒📮"), labelScore},
+		term{distinctivePostcodePattern.MatchString(m.getText(s)), 3},
+		term{m.isBoundary(s.end), 1},
+		term{m.isBoundary(s.end) && len(postcode) > maxHouseNumberLength, 2},
+		term{m.isBoundary(s.start) && m.isBoundary(s.end), 2},
+	)
+}
+
 // scorePostcode weighs the evidence that p is the postcode of l, and not a house number.
-func (f localityFinder) scorePostcode(p postcodeMention, l locality) float64 {
-	first, next := f.tokens[p.start], f.getToken(p.end)
+func (f *localityFinder) scorePostcode(p *postcodeMention, l *locality) float64 {
+	next, region := f.getToken(p.end), l.getRegion()
 	followsArea := f.precedes(l.city.span, p.span) || f.precedes(l.region.span, p.span)
 	precedesArea := f.precedes(p.span, l.city.span) || f.precedes(p.span, l.region.span)
 	isNextToCountry := slices.ContainsFunc(f.countryNames, func(name span) bool { return f.areAdjacent(name, p.span) })
-	precedesUnlistedCity := postcodeFirstCountries[f.countryCode] && !l.hasCity() && !f.isBoundary(p.end) && next.kind == kindWord &&
-		f.containsNumber(span{0, p.start})
+	precedesWord := next.kind == kindWord && !f.isBoundary(p.end)
+	precedesUnlistedCity := precedesWord && postcodeFirstCountries[f.countryCode] && !l.hasCity() && f.containsNumber(span{0, p.start})
+	startsStreet := precedesWord && houseNumberFirstCountries[f.countryCode] && !precedesUnlistedCity
 	isUnitNumber := next.gapKind == gapNone && (next.kind == kindWord || cjkCounters[next.key])
-	startsStreet := houseNumberFirstCountries[f.countryCode] && next.kind == kindWord && !f.isBoundary(p.end) && !precedesUnlistedCity
-	region := l.getRegion()
+	isListed, hasRegion, isInRegion := len(p.cities) > 0, region != place.Region{}, p.isInRegion(region)
 
-	return sumScores(
-		term{first.label == fieldPostcode || strings.ContainsAny(first.gap, "〒📮"), labelScore},
-		term{distinctivePostcodePattern.MatchString(f.getText(p.span)), 3},
+	return p.spellingScore + sumScores(
 		term{slices.Contains(p.cities, l.city.city), 3},
-		term{p.isInRegion(region), 2},
-		term{len(p.cities) > 0 && region == place.Region{}, 1},
-		term{len(p.cities) > 0 && region != place.Region{} && !p.isInRegion(region), -3},
+		term{isInRegion, 2},
+		term{isListed && !hasRegion, 1},
+		term{isListed && hasRegion && !isInRegion, -3},
 		term{followsArea, 5},
 		term{!followsArea && (precedesArea || precedesUnlistedCity), 3},
 		term{isNextToCountry, 2},
-		term{f.isBoundary(p.end), 1},
-		term{f.isBoundary(p.end) && len(p.postcode) > maxHouseNumberLength, 2},
-		term{f.isBoundary(p.start) && f.isBoundary(p.end), 2},
 		term{(isUnitNumber || startsStreet) && !precedesArea && !isNextToCountry, -3},
 	)
 }

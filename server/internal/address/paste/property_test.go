@@ -56,7 +56,7 @@ func FuzzParse(f *testing.F) {
 // requireValuesFromText checks that nothing is guessed: the text spells each value, or another name of the city.
 func requireValuesFromText(t *testing.T, message, countryCode string) {
 	actual, messageKey := paste.Parse(getIndex(t), message, countryCode), place.BuildKey(message)
-	values := slices.Concat([]string{actual.ContactName, actual.Postcode}, strings.Split(actual.Line, ","))
+	values := slices.Concat(strings.Fields(actual.ContactName), []string{actual.Postcode}, strings.Split(actual.Line, ","))
 	if actual.PlaceID == "" {
 		values = append(values, actual.City)
 	} else {

@@ -15,56 +15,13 @@ func newSet(words string) map[string]bool {
 	return set
 }
 
-type labelRule struct {
-	field field
-	// needsColon marks a label that is also a common word.
-	needsColon bool
-}
-
-var labelRules = buildLabelRules(map[labelRule]string{
-	{fieldName, false}: `ten hoten hovaten nguoinhan ngnhan thongtinnguoinhan guicho goicho shipcho chuyencho name fullname
-		recipient receiver attn 氏名 名前 お名前 宛名 受取人 收件人 收货人 姓名 받는사람 받는분 수령인 수취인 이름 성명`,
-	{fieldName, true}: `to cho nn nhan khach khachhang kh consignee empfanger nom 收件者`,
-	{fieldPhone, false}: `sdt dt so sodt dienthoai sodienthoai sophone didong lienhe lh zalo phone fone tel telephone telefon
-		mobile mob cell cellphone ph handy contact whatsapp 電話 電話番号 携帯 携帯番号 手機 手机 电话 聯絡電話 联系电话 電話號碼
-		전화 전화번호 연락처 휴대폰 핸드폰`,
-	{fieldStreet, false}: `diachi dc dchi guive guiden guitoi giaoden giaotoi shipto sendto address addr adresse 住所 地址 收件地址
-		收货地址 주소`,
-	{fieldStreet, true}:  `add street streetaddress duong sonha noinhan strasse anschrift 상세주소`,
-	{fieldCity, false}:   `thanhpho tp`,
-	{fieldCity, true}:    `city town suburb stadt ort ville 市区町村 城市`,
-	{fieldRegion, false}: `bang tieubang tinh`,
-	{fieldRegion, true}:  `state province prefecture region bundesland 都道府県`,
-	{fieldPostcode, false}: `mabuudien mabuuchinh mabd mbd sobuudien buudien mazip mavung zip zipcode postcode postalcode postal plz
-		codepostal 郵便番号 郵遞區號 邮编 우편번호`,
-	{fieldCountry, false}: `quocgia nuoc`,
-	{fieldCountry, true}:  `country land`,
-	{fieldRemark, true}:   `ghichu luuy note notes email mail hang hanghoa noidung nguoigui sender from fb facebook`,
-})
-
-func buildLabelRules(phrasesByRule map[labelRule]string) map[string]labelRule {
-	rules := map[string]labelRule{}
-	for rule, phrases := range phrasesByRule {
-		for phrase := range strings.FieldsSeq(phrases) {
-			rules[phrase] = rule
-		}
-	}
-	return rules
-}
-
-// labelQualifiers can follow a label, as in "SĐT người nhận".
-var labelQualifiers = newSet(`nguoinhan ngnhan nhanhang giaohang lienhe lienlac cuthe daydu number no name phone address
-	cuaem cuaminh cuatoi cuachi cuaanh cuano cuanguoinhan`)
-
-// labelLinkWords can follow a label as spelled here, and are names when they are capitalised.
-var labelLinkWords = newSet(`là la is nhận`)
-
 // chatWords are spelled in lower case with their accents, which tell them from names.
 var chatWords = newSet(`ơi oi nhé nhe nhá nhen nghen nè ạ giúp giup giùm gium dùm gửi gui gởi shop ship chào xin dạ alo ok cảm cám ơn
 	chị em mình này đây là của ở với được nhận địa chỉ giao hàng thông muốn hello hi hey thanks thank tks please pls send here this`)
 
 // lowerCaseChatWords are chat as spelled here, and parts of names when they are capitalised.
-var lowerCaseChatWords = newSet(`nha cho chi anh ban bạn bên ben đi về qua sang tới đến tại nay is my it you to`)
+var lowerCaseChatWords = newSet(`nha cho chi anh ban bạn bên ben đi về qua sang tới đến tại nay is my it you to
+	thùng gói kiện đồ hộp cái món quà đơn một mấy ít`)
 
 // countryPrepositions introduce a country in a sentence, as in "gửi đi Mỹ".
 var countryPrepositions = newSet(`o ben di ve qua sang toi den tai to in`)
@@ -77,15 +34,20 @@ var honorifics = newSet(`様 さま さん 殿 님 귀하 先生 小姐 女士 �
 
 // surnames include the middle names and titles that mark a name as clearly.
 var surnames = newSet(`nguyen tran le pham hoang huynh phan vu vo dang bui do ho ngo duong ly dinh doan truong trinh dao mai luong
-	lam cao ta luu ha thai chau quach phung vuong kieu la to trieu thi van kim lee choi chen lin wang mr mrs ms mme frau herr`)
+	lam cao ta luu ha thai chau quach phung vuong kieu la to trieu diep lai chu mac nong nghiem thach luc tong khuc thi van
+	kim lee choi jung kang yoon chen lin wang huang zhang liu wu yang chang wong chan lim
+	sato suzuki tanaka takahashi watanabe nakamura yamamoto kobayashi mr mrs ms mme frau herr`)
 
 // streetTypes follow a street's name.
 var streetTypes = newSet(`st street ave avenue av rd road blvd boulevard dr drive ln lane ct court way pl place pkwy parkway hwy highway
 	cir circle ter terrace tce cres crescent pde parade close trl trail sq square loop
-	strasse str allee weg platz damm ring gasse ufer chaussee ro daero gil 路 街 道 通 巷 로 길`)
+	strasse str landstrasse landstr allee weg platz damm ring gasse ufer chaussee ro daero gil 路 街 道 通 巷 로 길`)
 
 // streetEndings end a street's name that is written as one word.
 var streetEndings = strings.Fields(`strasse str allee weg platz damm gasse ufer straat laan gracht`)
+
+// streetPrefixes start the name of a German street, as in "An der Alster".
+var streetPrefixes = newSet(`am im zum zur ander anden aufdem aufder inder unterden alte alter neue grosse kleine`)
 
 // unitWords precede the number of a house or a part of one.
 var unitWords = newSet(`apt apartment unit suite ste flat room rm floor level lot box no nr blk block bldg building villa sec section
@@ -108,13 +70,19 @@ var cjkAreaEndings = newSet(`区 區 市 町 郡 鄉 鎮 里 路 街 巷 段 館
 // citySuffixes are the administrative ranks that follow a city's name in East Asia.
 var citySuffixes = newSet(`shi ku machi cho mura si gun city district dist township 市 区 區 町 村 鎮 鄉 시 군`)
 
+// regionSuffixes are the ranks of regions in Japan and Korea.
+var regionSuffixes = newSet(`ken fu to do`)
+
+// joinedCitySuffixes are those that people also write in one word with the name.
+var joinedCitySuffixes = strings.Fields(`shi ku si`)
+
 // Countries by how their addresses are written.
 var (
 	eastAsianCountries        = newSet(`CN JP KR TW`)
 	houseNumberFirstCountries = newSet(`AU CA FR GB HK IN MY NZ PH SG TH US VN`)
 	postcodeFirstCountries    = newSet(`CZ DE FR MY NL`)
 	// In municipalityCountries a city that is also a region is the city of its districts too.
-	municipalityCountries  = newSet(`CN DE KR TH TW VN`)
+	municipalityCountries  = newSet(`AE CN DE KR TH TW VN`)
 	noTrunkPrefixCountries = newSet(`CA CN CZ HK IN SG US`)
 )
 
@@ -127,5 +95,5 @@ func isAddressWord(key string) bool {
 }
 
 // ambiguousGivenNames also spell a label, a chat word or an address word. They are in lower case with their accents.
-var ambiguousGivenNames = newSet(`phong phương phượng phuong tăng tang sĩ si so sơ thông được dạ em hàng giao cảm chi anh nha ban sang
+var ambiguousGivenNames = newSet(`phong phương phượng phuong tăng tang sĩ si nở so sơ thông được dạ em hàng giao cảm chi anh nha ban sang
 	tỉnh tình tĩnh tinh bằng băng bang`)
