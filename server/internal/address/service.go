@@ -1,4 +1,4 @@
-// Package address validates, parses and saves postal addresses.
+// Package address validates and saves postal addresses.
 package address
 
 //go:generate go tool -modfile=../../tools/go.mod sqlc generate
@@ -80,14 +80,15 @@ func (s *Service) Save(ctx context.Context, userID uuid.UUID, input api.AddressI
 
 // Update replaces a receiver and keeps its use count. It refuses to make it equal to another one.
 func (s *Service) Update(ctx context.Context, userID, id uuid.UUID, input api.AddressInput) (api.SavedAddress, error) {
-	a, err := normalizeInput(input)
+	receiver, err := normalizeInput(input)
 	if err != nil {
 		return api.SavedAddress{}, err
 	}
 	row, err := s.queries.UpdateReceiver(ctx, addressdb.UpdateReceiverParams{
-		ID: id, UserID: userID, Fingerprint: calculateFingerprint(a), Label: text.CleanLine(input.Label),
-		ContactName: a.ContactName, Phone: a.Phone, Line: a.Line, Line2: a.Line2, City: a.City, Region: a.Region,
-		Postcode: a.Postcode, CountryCode: a.CountryCode, Lat: a.Lat, Lng: a.Lng, PlaceID: a.PlaceID,
+		ID: id, UserID: userID, Fingerprint: calculateFingerprint(receiver), Label: text.CleanLine(input.Label),
+		ContactName: receiver.ContactName, Phone: receiver.Phone, Line: receiver.Line, Line2: receiver.Line2,
+		City: receiver.City, Region: receiver.Region, Postcode: receiver.Postcode, CountryCode: receiver.CountryCode,
+		Lat: receiver.Lat, Lng: receiver.Lng, PlaceID: receiver.PlaceID,
 	})
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):

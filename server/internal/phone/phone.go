@@ -1,4 +1,4 @@
-// Package phone validates phone numbers.
+// Package phone validates and formats phone numbers.
 package phone
 
 import (
@@ -28,6 +28,15 @@ func NormalizeInternational(raw string) (e164, countryCode string, isValid bool)
 		return "", "", false
 	}
 	return phonenumbers.Format(number, phonenumbers.E164), phonenumbers.GetRegionCodeForNumber(number), true
+}
+
+// FormatNational returns an E.164 number as it is written in its own country, and any other value unchanged.
+func FormatNational(e164 string) string {
+	number, err := phonenumbers.Parse(e164, "")
+	if err != nil {
+		return e164
+	}
+	return phonenumbers.Format(number, phonenumbers.NATIONAL)
 }
 
 func parseNumber(raw, countryCode string) (number *phonenumbers.PhoneNumber, isValid bool) {

@@ -27,6 +27,16 @@ func TestNormalize_ReturnsE164(t *testing.T) {
 	}
 }
 
+func TestFormatNational_UsesNationalSpelling(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "090-1234-5678", phone.FormatNational("+819012345678"))
+}
+
+func TestFormatNational_KeepsOtherValue(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "unknown", phone.FormatNational("unknown"))
+}
+
 func TestNormalize_RejectsInvalidNumber(t *testing.T) {
 	t.Parallel()
 	for _, raw := range []string{"", "617 555", "+84905550172", "617 555 0142 ext 5", "617 555 CALL", "617 555 0142, 617 555 0143"} {

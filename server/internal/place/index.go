@@ -12,11 +12,15 @@ import (
 
 // Index holds the list in memory. It is safe for concurrent use.
 type Index struct {
-	strings string
-	cities  []cityRecord
-	regions []Region
+	// stringPool is every name and key, concatenated.
+	stringPool string
+	cities     []cityRecord
+	regions    []Region
 
-	names      table
+	names table
+	// aliases, such as "Little Saigon", suggest a city but do not identify it in an address.
+	aliases table
+	// innerWords has the names from each later word on, such as "vegas" for Las Vegas.
 	innerWords table
 	postcodes  table
 
@@ -25,10 +29,12 @@ type Index struct {
 }
 
 type cityRecord struct {
-	name, onlyPostcode span
-	lat, lng           float64
-	weight             float32
-	regionIndex        uint16
+	name span
+	// onlyPostcode is empty unless the city is known to have exactly one.
+	onlyPostcode span
+	lat, lng     float64
+	weight       float32
+	regionIndex  uint16
 }
 
 // Region is a country's first-level subdivision.
@@ -107,7 +113,7 @@ func (x *Index) getCity(cityIndex uint32) City {
 }
 
 func (x *Index) getString(s span) string {
-	return x.strings[s.start:s.end]
+	return x.stringPool[s.start:s.end]
 }
 
 // ToPlace returns the city with one of its postcodes, or with none. The id survives an update of the list.

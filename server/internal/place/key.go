@@ -1,6 +1,7 @@
 package place
 
 import (
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -40,6 +41,8 @@ var (
 		"saint": "st", "st": "saint", "sainte": "ste", "mount": "mt", "mt": "mount", "fort": "ft",
 		"north": "n", "south": "s", "east": "e", "west": "w",
 	}
+	// missingNames are official names that the sources of places.csv.gz lack.
+	missingNames   = map[string][]string{"New Taipei City": {"新北市", "新北"}}
 	umlautReplacer = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue")
 	// qualifiers start the part of a name that people leave out, as in Frankfurt am Main and Zhongli District.
 	qualifiers = map[string][]string{
@@ -51,7 +54,7 @@ var (
 
 // listSpellings returns the other ways in which people write a city's name.
 func listSpellings(name, countryCode string) []string {
-	var spellings []string
+	spellings := slices.Clone(missingNames[name])
 	if index := strings.IndexAny(name, " -."); index > 0 {
 		if variant, isFound := firstWordVariants[strings.ToLower(name[:index])]; isFound {
 			spellings = append(spellings, variant+name[index:])

@@ -23,8 +23,8 @@ var (
 	placesArchive []byte
 	//go:embed data/area_names.csv
 	areaNamesCSV []byte
-	//go:embed data/city_names.csv
-	cityNamesCSV []byte
+	//go:embed data/city_aliases.csv
+	cityAliasesCSV []byte
 )
 
 const (
@@ -44,12 +44,12 @@ type cityID struct {
 }
 
 type indexBuilder struct {
-	index                        *Index
-	strings                      strings.Builder
-	names, innerWords, postcodes []entry
-	regionIndexes                map[Region]uint16
-	// pendingCityNames are the names from city_names.csv whose city has not been read yet.
-	pendingCityNames map[cityID][]string
+	index                                 *Index
+	stringPool                            strings.Builder
+	names, aliases, innerWords, postcodes []entry
+	regionIndexes                         map[Region]uint16
+	// pendingAliases are the names from city_aliases.csv whose city has not been read yet.
+	pendingAliases map[cityID][]string
 	// postcodeCount is the number of postcode rows after the latest city row.
 	postcodeCount int
 }
@@ -57,9 +57,9 @@ type indexBuilder struct {
 // LoadIndex reads the bundled list.
 func LoadIndex() (*Index, error) {
 	x := &Index{regionsByKey: map[string][]Region{}, countriesByKey: map[string]string{}}
-	builder := indexBuilder{index: x, regionIndexes: map[Region]uint16{}, pendingCityNames: map[cityID][]string{}}
-	if err := readRows(bytes.NewReader(cityNamesCSV), builder.addCityNameRow); err != nil {
-		return nil, fmt.Errorf("read city_names.csv: %w", err)
+	builder := indexBuilder{index: x, regionIndexes: map[Region]uint16{}, pendingAliases: map[cityID][]string{}}
+	if err := readRows(bytes.NewReader(cityAliasesCSV), builder.addAliasRow); err != nil {
+		return nil, fmt.Errorf("read city_aliases.csv: %w", err)
 	}
 	places, err := gzip.NewReader(bytes.NewReader(placesArchive))
 	if err != nil {
@@ -68,19 +68,20 @@ func LoadIndex() (*Index, error) {
 	if err := readRows(places, builder.addPlaceRow); err != nil {
 		return nil, fmt.Errorf("read places.csv.gz: %w", err)
 	}
-	if len(builder.pendingCityNames) > 0 {
-		return nil, fmt.Errorf("city_names.csv has cities that are not in places.csv.gz: %v", builder.pendingCityNames)
+	if len(builder.pendingAliases) > 0 {
+		return nil, fmt.Errorf("city_aliases.csv has cities that are not in places.csv.gz: %v", builder.pendingAliases)
 	}
 	x.addStandardCountryNames()
 	if err := readRows(bytes.NewReader(areaNamesCSV), x.addAreaNameRow); err != nil {
 		return nil, fmt.Errorf("read area_names.csv: %w", err)
 	}
 
-	x.strings, x.cities = strings.Clone(builder.strings.String()), slices.Clone(x.cities)
+	x.stringPool, x.cities = strings.Clone(builder.stringPool.String()), slices.Clone(x.cities)
+	x.aliases = newTable(x.stringPool, builder.aliases)
 	var group sync.WaitGroup
-	group.Go(func() { x.names = newTable(x.strings, builder.names) })
-	group.Go(func() { x.innerWords = newTable(x.strings, builder.innerWords) })
-	group.Go(func() { x.postcodes = newTable(x.strings, builder.postcodes) })
+	group.Go(func() { x.names = newTable(x.stringPool, builder.names) })
+	group.Go(func() { x.innerWords = newTable(x.stringPool, builder.innerWords) })
+	group.Go(func() { x.postcodes = newTable(x.stringPool, builder.postcodes) })
 	group.Wait()
 	return x, nil
 }
@@ -103,8 +104,8 @@ func readRows(source io.Reader, addRow func(row []string) error) error {
 	}
 }
 
-func (b *indexBuilder) addCityNameRow(row []string) error {
-	b.pendingCityNames[cityID{countryCode: row[0], regionName: row[1], name: row[2]}] = strings.Split(row[3], "|")
+func (b *indexBuilder) addAliasRow(row []string) error {
+	b.pendingAliases[cityID{countryCode: row[0], regionName: row[1], name: row[2]}] = strings.Split(row[3], "|")
 	return nil
 }
 
@@ -127,10 +128,8 @@ func (b *indexBuilder) addPlaceRow(row []string) error {
 	b.postcodeCount = 0
 
 	b.addName(name)
-	id := cityID{countryCode: countryCode, regionName: regionName, name: name}
-	spellings := append(listSpellings(name, countryCode), b.pendingCityNames[id]...)
-	delete(b.pendingCityNames, id)
-	for _, spelling := range spellings {
+	b.addAliases(cityID{countryCode: countryCode, regionName: regionName, name: name})
+	for _, spelling := range listSpellings(name, countryCode) {
 		b.names = append(b.names, b.newEntry(b.addString(BuildKey(spelling))))
 	}
 	for alternateName := range strings.FieldsFuncSeq(alternateNames, func(r rune) bool { return r == '|' }) {
@@ -148,6 +147,13 @@ func (b *indexBuilder) addName(name string) {
 		key.start += uint32(len(words[index-1])) //nolint:gosec // A word is a few bytes long.
 		b.innerWords = append(b.innerWords, b.newEntry(key))
 	}
+}
+
+func (b *indexBuilder) addAliases(id cityID) {
+	for _, alias := range b.pendingAliases[id] {
+		b.aliases = append(b.aliases, b.newEntry(b.addString(BuildKey(alias))))
+	}
+	delete(b.pendingAliases, id)
 }
 
 func (b *indexBuilder) addPostcode(countryCode, postcode string) {
@@ -183,9 +189,9 @@ func (b *indexBuilder) addRegion(region Region) uint16 {
 
 //nolint:gosec // The strings total a few megabytes.
 func (b *indexBuilder) addString(value string) span {
-	start := b.strings.Len()
-	b.strings.WriteString(value)
-	return span{start: uint32(start), end: uint32(b.strings.Len())}
+	start := b.stringPool.Len()
+	b.stringPool.WriteString(value)
+	return span{start: uint32(start), end: uint32(b.stringPool.Len())}
 }
 
 // newEntry returns an entry for the latest city.

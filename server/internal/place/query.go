@@ -21,13 +21,17 @@ type nameQuery struct {
 var (
 	// postcodePrefixPattern matches a letter that is no part of the postcode after it, as in D-10115 and T169-0073.
 	postcodePrefixPattern = regexp.MustCompile(`(?i)\b[dfst]-?(\d{3})`)
+	// digitDashPattern matches the long-vowel mark that a Japanese keyboard types for a hyphen.
+	digitDashPattern = regexp.MustCompile(`(\p{Nd})ー`)
 	// rankPattern matches the administrative ranks around a name, in folded words that are joined by spaces.
-	rankPattern = regexp.MustCompile(`^(tp|thanh pho|tinh|tx|thi xa|thi tran|huyen|quan|bang|city of) | (shi|ku|machi|cho|si|gun|city)\b`)
+	rankPattern       = regexp.MustCompile(`^(tp|thanh pho|tinh|tx|thi xa|thi tran|huyen|quan|bang|city of) | (shi|ku|machi|cho|si|gun|city)\b`)
+	longVowelReplacer = strings.NewReplacer("uu", "u", "kyou", "kyo", "jou", "jo", "chou", "cho", "shou", "sho")
 )
 
 // splitQuery returns the key of the postcode in query, and the other words.
 func splitQuery(query string) (postcodeKey string, nameWords []string) {
-	for _, word := range splitWords(postcodePrefixPattern.ReplaceAllString(query, "$1")) {
+	query = digitDashPattern.ReplaceAllString(postcodePrefixPattern.ReplaceAllString(query, "$1"), "$1-")
+	for _, word := range splitWords(query) {
 		if containsDigit(word) && isASCII(word) {
 			postcodeKey += word
 		} else {
@@ -41,12 +45,21 @@ func containsDigit(value string) bool {
 	return strings.ContainsFunc(value, unicode.IsDigit)
 }
 
-// removeRanks returns words without those such as "TP" in "TP Đà Nẵng" and "shi" in "Kawaguchi-shi".
-func removeRanks(words []string) []string {
-	return strings.Fields(rankPattern.ReplaceAllString(strings.Join(words, " "), ""))
+// simplifyWords returns words as the list has names: without ranks such as "TP" and "shi", without the long vowels of
+// romanised Japanese, and in hiragana.
+func simplifyWords(words []string) []string {
+	name := rankPattern.ReplaceAllString(strings.Join(words, " "), "")
+	return strings.Fields(strings.Map(toHiragana, longVowelReplacer.Replace(name)))
 }
 
-// listNameQueries reads words as a name alone, as a name before its region or country, and as a name after its region.
+func toHiragana(r rune) rune {
+	if r >= 'ァ' && r <= 'ン' {
+		return r - 'ァ' + 'ぁ'
+	}
+	return r
+}
+
+// listNameQueries reads words as a name alone, and as a name before or after its region or country.
 func (x *Index) listNameQueries(words []string, filter regionFilter) []nameQuery {
 	key := strings.Join(words, "")
 	queries := []nameQuery{{key: key, filter: filter}}
@@ -66,7 +79,7 @@ func (x *Index) listNameQueries(words []string, filter regionFilter) []nameQuery
 		}
 		addQuery(head, x.FindRegions(tail), x.FindCountry(tail), areaBonus)
 		if len(head) > regionCodeLength {
-			addQuery(tail, x.FindRegions(head), "", 0)
+			addQuery(tail, x.FindRegions(head), x.FindCountry(head), 0)
 		}
 		for _, countryOffset := range offsets[index+1:] {
 			if x.FindCountry(key[countryOffset:]) != "" {

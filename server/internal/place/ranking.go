@@ -9,7 +9,7 @@ const (
 	exactBonus         = 2.5
 	areaBonus          = 1
 	partialAreaPenalty = -2.5
-	removedRankPenalty = -1
+	simplifiedPenalty  = -1
 	regionCityPenalty  = -2
 	innerWordPenalty   = -2.5
 	typoPenalty        = -4

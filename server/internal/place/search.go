@@ -76,20 +76,20 @@ func (x *Index) searchPostcodes(key string, filter regionFilter) []match {
 
 func (x *Index) searchNames(words []string, filter regionFilter) []match {
 	best := ranking{index: x, minimumScore: -math.MaxFloat32}
-	queries := x.listNameQueries(words, filter)
-	bareWords := removeRanks(words)
-	if len(bareWords) < len(words) {
-		for _, query := range x.listNameQueries(bareWords, filter) {
-			query.bonus += removedRankPenalty
+	queries, simpleWords := x.listNameQueries(words, filter), simplifyWords(words)
+	if !slices.Equal(simpleWords, words) {
+		for _, query := range x.listNameQueries(simpleWords, filter) {
+			query.bonus += simplifiedPenalty
 			queries = append(queries, query)
 		}
 	}
 	for _, query := range queries {
 		x.rankNames(&best, x.names.findPrefix(query.key), query)
+		x.rankNames(&best, x.aliases.findPrefix(query.key), query)
 		query.bonus += innerWordPenalty
 		x.rankNames(&best, x.innerWords.findPrefix(query.key), query)
 	}
-	x.rankRegionCities(&best, strings.Join(bareWords, ""), filter)
+	x.rankRegionCities(&best, strings.Join(simpleWords, ""), filter)
 	if len(best.matches) > 0 {
 		best.minimumScore = best.matches[0].score - typoMargin
 	}
@@ -97,7 +97,7 @@ func (x *Index) searchNames(words []string, filter regionFilter) []match {
 		x.rankCorrections(&best, query)
 	}
 	if len(best.matches) == 0 {
-		x.rankLeadingName(&best, bareWords, filter)
+		x.rankLeadingName(&best, words, filter)
 	}
 	return best.matches
 }
@@ -121,14 +121,17 @@ func (x *Index) rankRegionCities(best *ranking, key string, filter regionFilter)
 	}
 }
 
-// rankLeadingName suggests the city with the longest name at the start of words. The rest is an unlisted district.
+// rankLeadingName suggests the city that the longest start of words names. The rest is an unlisted district or a street.
 func (x *Index) rankLeadingName(best *ranking, words []string, filter regionFilter) {
-	key := strings.Join(words, "")
-	for _, offset := range slices.Backward(listSplitOffsets(words)) {
+	const maxOffsetCount = 12
+	key, offsets := strings.Join(words, ""), listSplitOffsets(words)
+	for _, offset := range slices.Backward(offsets[:min(len(offsets), maxOffsetCount)]) {
 		if offset < minimumWordLength || len(best.matches) > 0 {
 			return
 		}
-		x.rankNames(best, x.names.findExact(key[:offset]), nameQuery{key: key[:offset], filter: filter})
+		for _, query := range x.listNameQueries([]string{key[:offset]}, filter) {
+			x.rankNames(best, x.names.findExact(query.key), query)
+		}
 	}
 }
 

@@ -69,6 +69,20 @@ var searchCases = []struct{ title, query, countryCode, expected string }{
 	{"full Canadian postcode", "v5n 1a1", "", "Vancouver, British Columbia V5N"},
 	{"full Korean postcode", "04524", "KR", "Seoul, Seoul 045"},
 	{"city with its postcode", "Canley Vale NSW 2166", "", "Canley Vale, New South Wales 2166"},
+	{"postcode after its region", "CA 92843", "", "Garden Grove, California 92843"},
+	{"letter for the postal mark", "T169-0073", "JP", "Shinjuku, Tokyo 169-0073"},
+	{"long-vowel mark for a hyphen", "169ー0073", "JP", "Shinjuku, Tokyo 169-0073"},
+	{"rank before the name", "tp đà nẵng", "VN", "Đà Nẵng, Đà Nẵng"},
+	{"ranks after the region and the name", "aichi ken nagoya shi", "JP", "Nagoya, Aichi"},
+	{"region alone", "daklak", "VN", "Buôn Ma Thuột, Đắk Lắk"},
+	{"country first", "nhật bản osaka", "", "Osaka, Osaka"},
+	{"unlisted district after the city", "서울 강남구", "", "Seoul, Seoul"},
+	{"unlisted district after the region and the city", "東京都江戸川区西葛西", "", "Edogawa, Tokyo"},
+	{"qualifier after a slash", "frankfurt/main", "", "Frankfurt am Main, Hessen"},
+	{"Japanese long vowels", "kitakyuushuu", "", "Kitakyushu, Fukuoka"},
+	{"katakana", "ヨコハマ", "", "Yokohama, Kanagawa"},
+	{"nickname", "little saigon", "US", "Westminster, California"},
+	{"Vietnamese abbreviation", "sg", "VN", "Hồ Chí Minh, Hồ Chí Minh"},
 	{"city with an unlisted postcode", "10115 Berlin", "", "Berlin, Berlin"},
 }
 
@@ -98,6 +112,11 @@ func TestSearch_SuggestsPopulousCorrectionAfterObscureExactName(t *testing.T) {
 	t.Parallel()
 	actual := getIndex(t).Search("huston", "US").Items
 	assert.True(t, slices.ContainsFunc(actual, func(p api.Place) bool { return p.City == "Houston" }), "items: %v", actual)
+}
+
+func TestFindCities_IgnoresAliases(t *testing.T) {
+	t.Parallel()
+	assert.Empty(t, getIndex(t).FindCities(place.BuildKey("Little Saigon")))
 }
 
 func TestSearch_MarksPostcodePrefix(t *testing.T) {

@@ -7,7 +7,7 @@ import (
 	"strings"
 )
 
-// span locates a string in Index.strings. Unlike a string it holds no pointer, so the garbage collector
+// span locates a string in Index.stringPool. Unlike a string it holds no pointer, so the garbage collector
 // never scans the tables.
 type span struct {
 	start, end uint32
@@ -21,12 +21,12 @@ type entry struct {
 
 // table is a list of entries, sorted by key.
 type table struct {
-	strings string
-	entries []entry
+	stringPool string
+	entries    []entry
 }
 
-func newTable(allStrings string, entries []entry) table {
-	t := table{strings: allStrings, entries: slices.Clone(entries)}
+func newTable(stringPool string, entries []entry) table {
+	t := table{stringPool: stringPool, entries: slices.Clone(entries)}
 	slices.SortFunc(t.entries, func(a, b entry) int {
 		return cmp.Or(strings.Compare(t.getKey(a), t.getKey(b)), cmp.Compare(a.cityIndex, b.cityIndex))
 	})
@@ -34,7 +34,7 @@ func newTable(allStrings string, entries []entry) table {
 }
 
 func (t table) getKey(e entry) string {
-	return t.strings[e.key.start:e.key.end]
+	return t.stringPool[e.key.start:e.key.end]
 }
 
 // findPrefix returns the entries whose key starts with prefix.
@@ -53,5 +53,5 @@ func (t table) findRange(firstKey string, isInRange func(key string) bool) table
 		return table{}
 	}
 	count := sort.Search(len(rest), func(i int) bool { return !isInRange(t.getKey(rest[i])) })
-	return table{strings: t.strings, entries: rest[:count]}
+	return table{stringPool: t.stringPool, entries: rest[:count]}
 }

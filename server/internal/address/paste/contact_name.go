@@ -6,10 +6,7 @@ import (
 	"unicode"
 )
 
-const (
-	minNameScore     = 1.5
-	maxNameWordCount = 6
-)
+const maxNameWordCount = 6
 
 // nameCandidate is a run of words that could be a person's name.
 type nameCandidate struct {
@@ -91,13 +88,13 @@ func (m message) canExtendName(name span) bool {
 	}
 	if name.countTokens() == 0 {
 		isDoctor := next.key == "dr" && m.isBoundary(name.start) && !m.containsNumber(m.getSegment(name.start))
-		return !isAddressWord(next.key) || next.isGivenName || isDoctor || m.tokens[name.start].label == fieldName && !unitWords[next.key]
+		return !isAddressWord(next.key) || next.isNamePart || isDoctor || m.tokens[name.start].label == fieldName && !unitWords[next.key]
 	}
 	// A list of names can put the surname first, as in "Nguyen, Thi Kim".
 	rest := m.getSegment(name.end)
 	isAfterComma := name.countTokens() == 1 && surnames[m.tokens[name.start].key] && next.gap == ", " &&
 		m.getToken(rest.end).gapKind == gapNewline && !m.containsNumber(rest)
-	return (next.gapKind < gapDelimiter || isAfterComma) && (!isAddressWord(next.key) || next.isGivenName)
+	return (next.gapKind < gapDelimiter || isAfterComma) && (!isAddressWord(next.key) || next.isNamePart)
 }
 
 // startsAddressPhrase reports whether the word at index starts a phrase such as "U5", "c/o" or "An der Alster 6".
@@ -141,7 +138,7 @@ func (m message) assignLabelledName() string {
 	return strings.TrimSpace(m.assignName(first) + " " + m.assignName(second))
 }
 
-// findLabelledName returns the name after a label of f, unless a place's name may be part of it.
+// findLabelledName returns the name after a label of f, unless a city or a street may be part of it.
 func (m message) findLabelledName(f field) nameCandidate {
 	for index, t := range m.tokens {
 		if t.label == f && m.fields[index] == fieldNone {

@@ -72,7 +72,7 @@ func (m message) findSentenceColon(start int) int {
 	if m.containsNumber(phrase) || !m.followsColon(phrase.end) {
 		return 0
 	}
-	if couldBeValue := isCapitalized(first) || m.startsPhone(phrase.end); couldBeValue && !first.isChat {
+	if couldBeValue := isCapitalized(first) || isAddressWord(first.key) || m.startsPhone(phrase.end); couldBeValue && !first.isChat {
 		return 0
 	}
 	for index := phrase.start; index < phrase.end; index++ {
@@ -97,31 +97,40 @@ func (m message) assignLinks() {
 	}
 }
 
-// extendLabel adds the words that qualify a label, as in "SĐT người nhận", "Zalo/SĐT" and "Địa chỉ bên Nhật là".
+// extendLabel adds the words that qualify a label, as in "SĐT người nhận", "City/State/Zip" and "Địa chỉ bên Nhật là".
 func (m message) extendLabel(label span, f field, mentions mentions) span {
-	for m.getToken(label.end).gapKind < gapDelimiter {
-		next := m.tokens[label.end]
-		qualifier, _ := matchPhrase(m, label.end, labelQualifiers)
-		alternative, alternativeRule := matchPhrase(m, label.end, labelRules)
-		countryEnd := mentions.findCountryEnd(label.end + 1)
-		switch {
-		case labelLinkWords[next.text]:
-			label.end++
-		case qualifier.countTokens() > 0 && (next.key != "no" || f == fieldPhone):
-			label.end = qualifier.end
-		case next.kind == kindNumber && len(next.text) == 1 && m.followsColon(label.end+1): // Address line 2:
-			label.end++
-		case next.gap == "/" && alternativeRule.field == f:
-			label.end = alternative.end
-		case next.isChat && countryPrepositions[next.key] && countryEnd > 0:
-			label.end = countryEnd
-		case f != fieldName && mentions.findCountryEnd(label.end) > 0 && m.followsColon(mentions.findCountryEnd(label.end)): // SĐT Hàn:
-			label.end = mentions.findCountryEnd(label.end)
-		default:
+	for {
+		end := m.findLabelExtensionEnd(label.end, f, mentions)
+		if end <= label.end {
 			return label
 		}
+		label.end = end
 	}
-	return label
+}
+
+// findLabelExtensionEnd returns the end of the phrase at start if it continues a label of f, and otherwise at most start.
+func (m message) findLabelExtensionEnd(start int, f field, mentions mentions) int {
+	first := m.getToken(start)
+	qualifier, _ := matchPhrase(m, start, labelQualifiers)
+	otherLabel, _ := matchPhrase(m, start, labelRules)
+	switch {
+	case otherLabel.countTokens() > 0 && (first.gap == "/" || labelConjunctions[strings.TrimSpace(first.gap)] && m.followsColon(otherLabel.end)):
+		return otherLabel.end
+	case first.gapKind >= gapDelimiter:
+		return start
+	case labelLinkWords[first.text]:
+		return start + 1
+	case qualifier.countTokens() > 0 && (first.key != "no" || f == fieldPhone):
+		return qualifier.end
+	case first.kind == kindNumber && len(first.text) == 1 && m.followsColon(start+1): // Address line 2:
+		return start + 1
+	case first.isChat && countryPrepositions[first.key]:
+		return mentions.findCountryEnd(start + 1)
+	case f != fieldName && m.followsColon(mentions.findCountryEnd(start)): // SĐT Hàn:
+		return mentions.findCountryEnd(start)
+	default:
+		return start
+	}
 }
 
 // isLabel reports whether the text around a phrase of rule shows that it is a label.
@@ -143,7 +152,7 @@ func (m message) isLabel(label span, rule labelRule, mentions mentions) bool {
 
 func (m message) isLabelWithoutColon(label span, f field, mentions mentions) bool {
 	first, value := m.tokens[label.start], m.tokens[label.end]
-	if first.isGivenName && label.countTokens() == 1 {
+	if first.isNamePart && label.countTokens() == 1 {
 		return false
 	}
 	switch f {

@@ -70,5 +70,8 @@ var labelQualifiers = newSet(`nguoinhan ngnhan nhanhang giaohang lienhe lienlac 
 	cuaem cuaminh cuatoi cuachi cuaanh cuano cuanguoinhan number no name phone address line sname saddress sphone
 	nr hausnummer hausnr undhausnummer undnr 番号 號碼 号码 号 姓名 電話 电话 地址 번호`)
 
+// labelConjunctions join two labels, as in "Tên + SĐT:".
+var labelConjunctions = newSet(`/ + & ,`)
+
 // labelLinkWords can follow a label as spelled here, and are names when they are capitalised.
 var labelLinkWords = newSet(`là la is nhận`)

@@ -8,30 +8,6 @@ import (
 	"guixa/server/internal/place"
 )
 
-// Scores are in arbitrary units. Only their order and these thresholds matter.
-const (
-	labelScore       = 6
-	minCityScore     = 4.4
-	minRegionScore   = 2
-	minPostcodeScore = 3
-)
-
-// term is one piece of evidence.
-type term struct {
-	applies bool
-	score   float64
-}
-
-func sumScores(terms ...term) float64 {
-	var sum float64
-	for _, t := range terms {
-		if t.applies {
-			sum += t.score
-		}
-	}
-	return sum
-}
-
 // locality is a city, a region and a postcode that the text names together. Any of them can be absent.
 type locality struct {
 	city     cityMention

@@ -34,9 +34,8 @@ type mentions map[string]*countryMentions
 
 // These bound the work on a text that is a list of names rather than an address.
 const (
-	// maxMentionCount is for the cities, and for the regions, of one country.
-	maxMentionCount     = 150
-	maxCityMentionCount = 600
+	maxMentionCountPerCountry = 150
+	maxTotalCityCount         = 600
 )
 
 func (m message) findMentions(places *place.Index) mentions {
@@ -52,14 +51,14 @@ func (m message) findMentions(places *place.Index) mentions {
 			if utf8.RuneCountInString(key) < 2 || m.isStreetName(s) {
 				continue
 			}
-			if canBeCity && cityCount < maxCityMentionCount {
+			if canBeCity && cityCount < maxTotalCityCount {
 				cities := findCities(places, key, s.countTokens())
 				m.addCityMentions(found, cities, s)
 				cityCount += len(cities)
 				canBeCity = places.HasCityWithPrefix(key)
 			}
 			for _, region := range places.FindRegions(key) {
-				if country := found.getCountry(region.CountryCode); len(country.regions) < maxMentionCount {
+				if country := found.getCountry(region.CountryCode); len(country.regions) < maxMentionCountPerCountry {
 					country.regions = append(country.regions, regionMention{s, region})
 				}
 			}
@@ -109,7 +108,7 @@ func (m message) addCityMentions(found mentions, cities []place.City, s span) {
 		if isBeforeSuffix && eastAsianCountries[countryCode] && (next.kind == kindWord || next.gapKind == gapNone) {
 			mention.end, mention.hasSuffix = s.end+1, true
 		}
-		if country := found.getCountry(countryCode); len(country.cities) < maxMentionCount {
+		if country := found.getCountry(countryCode); len(country.cities) < maxMentionCountPerCountry {
 			country.cities = append(country.cities, mention)
 		}
 	}

@@ -9,19 +9,9 @@ import (
 	"cmp"
 	"maps"
 	"slices"
-	"strings"
 
 	"guixa/server/internal/api"
 	"guixa/server/internal/place"
-)
-
-// The evidence for a country, in the units of a locality's score.
-const (
-	selectedCountryScore    = 4
-	countryNameScore        = 5
-	internationalPhoneScore = 5
-	nationalPhoneScore      = 2
-	minCountryScore         = 4
 )
 
 // candidates are what the message could name, in any country.
@@ -67,6 +57,7 @@ func Parse(places *place.Index, pasted, selectedCountry string) api.ParsedAddres
 	return address
 }
 
+// listCountries returns the countries for which the message has any evidence, sorted.
 func (c candidates) listCountries(selectedCountry string) []string {
 	// The postcodes of JP, CA and GB can identify their country with no other evidence.
 	countryCodes := append(slices.Collect(maps.Keys(c.mentions)), selectedCountry, "JP", "CA", "GB")
@@ -156,41 +147,4 @@ func (m message) assignText(s span, f field) string {
 	}
 	m.assign(s, f)
 	return m.getText(s)
-}
-
-// buildLine joins all unassigned text. Chat comes last, where it is easy to delete.
-func (m message) buildLine() string {
-	for start := 0; start < len(m.tokens); {
-		segment := m.getSegment(start)
-		hasChat := slices.ContainsFunc(m.tokens[segment.start:segment.end], func(t *token) bool { return t.isChat })
-		if m.fields[start] == fieldNone && hasChat && !m.containsNumber(segment) {
-			m.assign(segment, fieldRemark)
-		}
-		start = segment.end
-	}
-	return strings.Join(append(m.listFragments(fieldNone), m.listFragments(fieldRemark)...), ", ")
-}
-
-// listFragments returns the text of each run of tokens of f on one line, with the punctuation that belongs to it.
-func (m message) listFragments(f field) []string {
-	var fragments []string
-	for start, end := 0, 1; start < len(m.tokens); start, end = end, end+1 {
-		for m.getToken(end).gapKind != gapNewline && m.fields[end] == m.fields[start] {
-			end++
-		}
-		if m.fields[start] != f {
-			continue
-		}
-		fragment, before, after := m.getText(span{start, end}), m.tokens[start].gap, m.source[m.tokens[end-1].end:]
-		if strings.HasSuffix(before, "#") || strings.HasSuffix(before, "+") ||
-			strings.HasSuffix(before, "(") && strings.Count(fragment, ")") > strings.Count(fragment, "(") {
-			fragment = before[len(before)-1:] + fragment
-		}
-		if strings.HasPrefix(after, ".") && isAddressWord(m.tokens[end-1].key) ||
-			strings.HasPrefix(after, ")") && strings.Count(fragment, "(") > strings.Count(fragment, ")") {
-			fragment += after[:1]
-		}
-		fragments = append(fragments, fragment)
-	}
-	return fragments
 }

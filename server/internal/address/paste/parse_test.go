@@ -78,7 +78,9 @@ func BenchmarkParse(b *testing.B) {
 			paste.Parse(index, cases[count%len(cases)].message, cases[count%len(cases)].countryCode)
 		}
 	})
-	for name, unit := range map[string]string{"Digits": "1 202 ", "Cities": "Springfield, CA 90001, ", "Han": "中山市東区"} {
+	for name, unit := range map[string]string{
+		"Digits": "1 202 ", "Cities": "Springfield, CA 90001, ", "Han": "中山市東区", "Words": "la an so ", "Labels": "SĐT: Tên: ",
+	} {
 		message := string([]rune(strings.Repeat(unit, 1000))[:1000])
 		b.Run("Longest"+name, func(b *testing.B) {
 			for b.Loop() {

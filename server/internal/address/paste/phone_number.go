@@ -29,7 +29,11 @@ type phoneCandidate struct {
 	e164, countryCode string
 }
 
-var phoneGapPattern = regexp.MustCompile(`^[ .\-/()]{1,3}$`)
+var (
+	phoneGapPattern = regexp.MustCompile(`^[ .\-/()]{1,3}$`)
+	// leadingPostcodePattern matches a run such as "19142 267 584", which is a valid number although it starts with a ZIP code.
+	leadingPostcodePattern = regexp.MustCompile(`^[1-9]\d{4} `)
+)
 
 func (m message) getDigitRun(start int) span {
 	end := start
@@ -51,7 +55,7 @@ func (m message) startsPhone(index int) bool {
 	return m.countDigits(m.getDigitRun(index)) >= minPhoneDigitCount
 }
 
-// findPhoneCandidates returns the labelled candidates first, and then the longest.
+// findPhoneCandidates returns the labelled candidates first, and then the longest, since a part of a number can be valid too.
 func (m message) findPhoneCandidates() []phoneCandidate {
 	var candidates []phoneCandidate
 	for index := 0; index < len(m.tokens); index++ {
@@ -65,14 +69,19 @@ func (m message) findPhoneCandidates() []phoneCandidate {
 		}
 		index = max(index, run.end-1)
 	}
-	getRank := func(c phoneCandidate) int {
-		if c.isLabelled {
-			return c.digitCount + maxPhoneDigitCount
-		}
+	slices.SortStableFunc(candidates, func(a, b phoneCandidate) int { return cmp.Compare(b.getRank(), a.getRank()) })
+	return candidates
+}
+
+func (c phoneCandidate) getRank() int {
+	switch {
+	case c.isLabelled:
+		return c.digitCount + maxPhoneDigitCount
+	case leadingPostcodePattern.MatchString(c.text):
+		return c.digitCount - maxPhoneDigitCount
+	default:
 		return c.digitCount
 	}
-	slices.SortStableFunc(candidates, func(a, b phoneCandidate) int { return cmp.Compare(getRank(b), getRank(a)) })
-	return candidates
 }
 
 func (m message) canBePhone(s, run span) bool {
@@ -84,7 +93,7 @@ func (m message) canBePhone(s, run span) bool {
 
 func (m message) followsUnitWord(index int) bool {
 	previous := m.getToken(index - 1)
-	return !m.isBoundary(index) && (unitWords[previous.key] && !previous.isGivenName || strings.HasSuffix(m.tokens[index].gap, "#"))
+	return !m.isBoundary(index) && (unitWords[previous.key] && !previous.isNamePart || strings.HasSuffix(m.tokens[index].gap, "#"))
 }
 
 func (m message) newPhoneCandidate(s, run span) phoneCandidate {

@@ -12,7 +12,8 @@ type postcodeMention struct {
 	span
 	postcode string
 	// cities are those that the list has for the postcode.
-	cities        []place.City
+	cities []place.City
+	// spellingScore is the part of the score that is the same for every city.
 	spellingScore float64
 }
 
@@ -59,10 +60,10 @@ func (m message) findPostcodes(places *place.Index, candidates []span, countryCo
 			continue
 		}
 		if postcode, isValid := format.NormalizePostcode(m.getText(s)); isValid {
-			spellingScore := m.scorePostcodeSpelling(s, postcode)
-			if m.followsPostcodePrefix(s.start, countryCode) {
+			hasPrefix := m.followsPostcodePrefix(s.start, countryCode)
+			spellingScore := m.scorePostcodeSpelling(s, postcode) + sumScores(term{hasPrefix, 3})
+			if hasPrefix {
 				s.start--
-				spellingScore += 3
 			}
 			postcodes = append(postcodes, postcodeMention{s, postcode, places.FindCitiesByPostcode(countryCode, postcode), spellingScore})
 		}
@@ -72,7 +73,7 @@ func (m message) findPostcodes(places *place.Index, candidates []span, countryCo
 
 func (m message) followsPostcodePrefix(index int, countryCode string) bool {
 	prefix, first := m.getToken(index-1), m.tokens[index]
-	isAttached := first.gapKind <= gapJoiner || eastAsianCountries[countryCode] && strings.Trim(first.gap, " ):") == ""
+	isAttached := first.gapKind <= gapJoiner || first.gap == "(" || eastAsianCountries[countryCode] && strings.Trim(first.gap, " ):") == ""
 	return index > 0 && isAttached && prefix.key == postcodePrefixes[countryCode] && prefix.gapKind >= gapSpace && m.fields[index-1] == fieldNone
 }
 

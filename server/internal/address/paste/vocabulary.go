@@ -94,6 +94,6 @@ func isAddressWord(key string) bool {
 	return isStreetWord(key) || unitWords[key] || areaWords[key]
 }
 
-// ambiguousGivenNames also spell a label, a chat word or an address word. They are in lower case with their accents.
-var ambiguousGivenNames = newSet(`phong phương phượng phuong tăng tang sĩ si nở so sơ thông được dạ em hàng giao cảm chi anh nha ban sang
+// ambiguousNames also spell a label, a chat word or an address word. They are in lower case with their accents.
+var ambiguousNames = newSet(`phong phương phượng phuong tăng tang ward sĩ si nở so sơ thông được dạ em hàng giao cảm chi anh nha ban sang
 	tỉnh tình tĩnh tinh bằng băng bang`)
