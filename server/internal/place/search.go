@@ -114,7 +114,6 @@ func (x *Index) rankRegionCities(best *ranking, key string, filter regionFilter)
 		regionIndex := slices.Index(x.regions, region)
 		for cityIndex := range x.cities {
 			if city := &x.cities[cityIndex]; int(city.regionIndex) == regionIndex {
-				//nolint:gosec // The list has under a million cities.
 				best.add(match{score: city.weight + regionCityPenalty, cityIndex: uint32(cityIndex), postcode: city.onlyPostcode})
 			}
 		}

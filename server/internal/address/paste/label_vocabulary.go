@@ -62,7 +62,7 @@ func buildLabelRules(phrasesByRule map[labelRule]string) map[string]labelRule {
 var givenNameLabels = newSet(`an duong hang ho nhan to`)
 
 // labelModifiers can precede a label, as in "Delivery address" and "ご住所".
-var labelModifiers = newSet(`thongtin delivery shipping mailing home full my
+var labelModifiers = newSet(`thongtin delivery shipping mailing home full my meine
 	ご お 詳細 详细 聯絡 連絡 联系 行動 寄送 配送 收件 收货 收貨 휴대 상세 도로명 배송`)
 
 // labelQualifiers can follow a label, as in "SĐT người nhận".

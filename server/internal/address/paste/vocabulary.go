@@ -17,7 +17,8 @@ func newSet(words string) map[string]bool {
 
 // chatWords are spelled in lower case with their accents, which tell them from names.
 var chatWords = newSet(`ơi oi nhé nhe nhá nhen nghen nè ạ giúp giup giùm gium dùm gửi gui gởi shop ship chào xin dạ alo ok cảm cám ơn
-	chị em mình này đây là của ở với được nhận địa chỉ giao hàng thông muốn hello hi hey thanks thank tks please pls send here this`)
+	chị em mình này đây là của ở với được nhận địa chỉ giao hàng thông muốn hello hi hey thanks thank tks please pls send here this
+	hallo danke bitte bonjour merci`)
 
 // lowerCaseChatWords are chat as spelled here, and parts of names when they are capitalised.
 var lowerCaseChatWords = newSet(`nha cho chi anh ban bạn bên ben đi về qua sang tới đến tại nay is my it you to
