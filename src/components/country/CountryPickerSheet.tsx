@@ -1,19 +1,16 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type ListRenderItemInfo } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type ListRenderItemInfo, Pressable, View } from 'react-native';
 
 import type { Destination } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
+import { SheetList } from '@/components/ui/SheetList';
 import { Text } from '@/components/ui/Text';
 import { createCountrySearch, getCountryName } from '@/domain/country';
 import { useLanguage } from '@/i18n/useLanguage';
-import { spacing } from '@/theme/tokens';
 
 import { Flag } from './Flag';
 
@@ -52,8 +49,6 @@ export function CountryPickerSheet({
 function CountryList({ destinations = [], value, onChange }: CountryChoiceProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
   const [query, setQuery] = useState('');
   const searchCountries = useMemo(() => createCountrySearch(language), [language]);
 
@@ -114,21 +109,12 @@ function CountryList({ destinations = [], value, onChange }: CountryChoiceProps)
       <View className="px-4 pb-1">
         <SearchField value={query} onChangeText={setQuery} placeholder={t('country.search')} />
       </View>
-      <BottomSheetFlatList
+      <SheetList
         data={[...served, ...others]}
         keyExtractor={(countryCode: string) => countryCode}
         renderItem={renderCountry}
         initialNumToRender={20}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.screen,
-        }}
-        ListEmptyComponent={
-          <Text color="textMuted" className="p-8 text-center">
-            {t('country.noMatch')}
-          </Text>
-        }
+        emptyMessage={t('country.noMatch')}
       />
     </>
   );

@@ -1,9 +1,6 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ListRenderItemInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ItemKind } from '@/api/generated';
 import { categoryIcons } from '@/components/customs/categoryIcons';
@@ -11,7 +8,7 @@ import { DebouncedSearchField } from '@/components/ui/DebouncedSearchField';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
+import { SheetList } from '@/components/ui/SheetList';
 import { matchesSearch } from '@/domain/staff/customsRule';
 import { spacing } from '@/theme/tokens';
 
@@ -36,8 +33,6 @@ export function ItemKindSheet({ isOpen, onClose, ...listProps }: ItemKindSheetPr
 
 function ItemKindList({ itemKinds, onSelect }: ItemKindListProps) {
   const { t } = useTranslation(['staff', 'common']);
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
   const [searchText, setSearchText] = useState('');
   const getCategoryName = ({ category }: ItemKind) => t(`common:category.${category}`);
 
@@ -46,7 +41,7 @@ function ItemKindList({ itemKinds, onSelect }: ItemKindListProps) {
       <View className="px-4 pb-1">
         <DebouncedSearchField placeholder={t('rules.searchItems')} onSearch={setSearchText} />
       </View>
-      <BottomSheetFlatList
+      <SheetList
         data={itemKinds.filter((kind) =>
           matchesSearch([kind.name, getCategoryName(kind)], searchText),
         )}
@@ -60,17 +55,8 @@ function ItemKindList({ itemKinds, onSelect }: ItemKindListProps) {
           />
         )}
         initialNumToRender={14}
-        windowSize={5}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{
-          paddingHorizontal: spacing.screen,
-          paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.screen,
-        }}
-        ListEmptyComponent={
-          <Text color="textMuted" className="p-8 text-center">
-            {t('rules.noItems')}
-          </Text>
-        }
+        paddingHorizontal={spacing.screen}
+        emptyMessage={t('rules.noItems')}
       />
     </>
   );

@@ -1,13 +1,13 @@
 import {
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
   useBottomSheet,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { type ReactNode, useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
@@ -30,7 +30,7 @@ interface SheetProps {
   /** Called when the user dismisses the sheet; it must set `isOpen` to false. */
   onClose: () => void;
   title: string;
-  /** `scroll` fits its padded content. `list` is full height, for a `BottomSheetFlatList`. */
+  /** `scroll` fits its padded content. `list` is full height, for a `SheetList`. */
   body?: 'scroll' | 'list';
   /** Rendered in a portal: only contexts above `BottomSheetModalProvider` reach it. */
   children: ReactNode;

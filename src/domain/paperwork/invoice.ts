@@ -1,11 +1,11 @@
 import type { DeclarationLine, DeclarationPurpose, Order } from '@/api/generated';
 import type { HtmlDocument } from '@/device/services';
+import { getCountryName } from '@/domain/country';
 import { formatDate } from '@/domain/format/formatDate';
 import { formatDimensions } from '@/domain/format/formatDimensions';
 import { formatNumber, formatWeightKg } from '@/domain/format/formatNumber';
 import { calculateDeclaredValue, calculateLineValue } from '@/domain/orders/declaration';
 
-import { getCountryName } from '../country';
 import { buildDocument, MODE_NAMES, renderAddress, renderQrCode } from './document';
 import { html, type Html } from './html';
 
