@@ -2,6 +2,7 @@ package customs
 
 import (
 	"fmt"
+	"maps"
 	"slices"
 	"strings"
 	"sync"
@@ -17,6 +18,10 @@ const (
 	roleModifier      role = "modifier"
 	roleDescriptor    role = "descriptor"
 	roleIntroducer    role = "introducer"
+	roleOpener        role = "opener"
+	roleSubject       role = "subject"
+	roleFlavour       role = "flavour"
+	roleVerb          role = "verb"
 	roleLinker        role = "linker"
 	roleConjunction   role = "conjunction"
 	roleCount         role = "count"
@@ -42,6 +47,7 @@ type sense struct {
 	// replacedKind restricts a modifier to items of that kind, which it replaces.
 	replacedKind  *itemKind
 	isEnglish     bool
+	isPlural      bool
 	isProductName bool
 	isBrand       bool
 	// takesVariety marks a generic noun, such as "áo", after which unknown words name a variety of it.
@@ -82,17 +88,29 @@ func (n *trieNode) appendMatches(matches []*sense, words []word) []*sense {
 	return n.children[words[0].key].appendMatches(matches, words[1:])
 }
 
+type lexicon struct {
+	root trieNode
+	// sortedKeys has the key of every word of every phrase.
+	sortedKeys []string
+}
+
+func (l *lexicon) hasKey(key string) bool {
+	_, isListed := slices.BinarySearch(l.sortedKeys, key)
+	return isListed
+}
+
 var getLexicon = sync.OnceValue(buildLexicon)
 
 type lexiconBuilder struct {
 	root     trieNode
+	keys     map[string]bool
 	wordSets map[string][]string
 	// parsedFields caches parseField, since templates repeat a few words many times.
 	parsedFields map[string][]word
 }
 
-func buildLexicon() *trieNode {
-	builder := lexiconBuilder{wordSets: map[string][]string{}, parsedFields: map[string][]word{}}
+func buildLexicon() *lexicon {
+	builder := lexiconBuilder{keys: map[string]bool{}, wordSets: map[string][]string{}, parsedFields: map[string][]word{}}
 	for _, row := range mustReadTable("word_sets.csv") {
 		builder.wordSets[row["name"]] = splitPhrases(row["phrases"])
 	}
@@ -110,7 +128,14 @@ func buildLexicon() *trieNode {
 			isBrand:      row["topic"] == "brand",
 		})
 	}
-	return &builder.root
+	return &lexicon{root: builder.root, sortedKeys: slices.Sorted(maps.Keys(builder.keys))}
+}
+
+func (b *lexiconBuilder) addSense(meaning sense) {
+	b.root.insert(meaning)
+	for _, listed := range meaning.words {
+		b.keys[listed.key] = true
+	}
 }
 
 func (b *lexiconBuilder) addPhrases(templates []string, meaning sense) {
@@ -121,7 +146,8 @@ func (b *lexiconBuilder) addPhrases(templates []string, meaning sense) {
 			for field := range strings.FieldsSeq(phrase) {
 				meaning.words = append(meaning.words, b.parseField(field)...)
 			}
-			b.root.insert(meaning)
+			meaning.isPlural = meaning.isEnglish && strings.HasSuffix(phrase, "s")
+			b.addSense(meaning)
 			if meaning.isEnglish || meaning.isProductName || isLoanword(meaning) {
 				b.addPlural(meaning)
 			}
@@ -146,7 +172,8 @@ func (b *lexiconBuilder) addPlural(singular sense) {
 		plural := singular
 		plural.words = slices.Clone(singular.words)
 		plural.words[lastIndex].key = pluralKey
-		b.root.insert(plural)
+		plural.isPlural = true
+		b.addSense(plural)
 	}
 }
 

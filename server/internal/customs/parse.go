@@ -1,22 +1,24 @@
 package customs
 
 import (
+	"cmp"
 	"slices"
 
 	"guixa/server/internal/api"
 	"guixa/server/internal/text"
 )
 
-// maxAttributeWordCount bounds the unknown words that can pass as a brand, a variety or an attribute of an item.
-const maxAttributeWordCount = 3
-
 // mention is an item while its phrases are being collected.
 type mention struct {
 	item
 	// head is the sense that named the item, or nil for an unknown item.
 	head *sense
-	// start and end are the byte offsets of the name.
-	start, end int
+	// host is the item that a dependent probably describes.
+	host *mention
+	// start and end are the byte offsets of the name, and fullEnd is its end with the dependents.
+	start, end, fullEnd int
+	hasDependent        bool
+	isUnlisted          bool
 	// isTitleCase is true when the sender capitalises common nouns, so that a capital does not mark a proper name.
 	isTitleCase bool
 }
@@ -54,6 +56,9 @@ func parseItems(description string) []item {
 		if len(mentioned.kinds) > 0 {
 			items[index].category = mentioned.kinds[0].category
 		}
+		if host := mentioned.host; host != nil {
+			items[index].mergedName = text.CleanLine(source[host.start:host.fullEnd])
+		}
 		if mentioned.head == nil {
 			items[index].minimum = consultantRule
 		}
@@ -63,22 +68,27 @@ func parseItems(description string) []item {
 
 func (l *listParser) parseClause(phrases []phrase) {
 	countsTrail := hasTrailingCounts(phrases)
+	if last := len(l.mentions) - 1; last >= 0 && phrases[0].role == roleIntroducer && !slices.ContainsFunc(phrases, phrase.isGoods) {
+		l.current = cmp.Or(l.mentions[last].host, l.mentions[last]) // "áo len, màu rêu"
+	}
+	var context attachContext
 	for index, p := range phrases {
-		previous, next := getPhrase(phrases, index-1), getPhrase(phrases, index+1)
+		context.previous, context.next = getPhrase(phrases, index-1), getPhrase(phrases, index+1)
+		context.opening = updateOpening(context.opening, context.previous)
 		switch {
-		case l.current != nil && previous.role == roleIntroducer && isAttributeValue(p):
+		case l.current != nil && (context.previous.role == roleIntroducer && isAttributeValue(p) || continuesModelCode(p, context.previous)):
 			l.current.extend(p)
-		case p.role == roleGoods:
-			l.addGoods(p, previous)
-		case p.role == roleUnknown || p.role == roleUnlisted:
-			l.addUnknown(p, previous, next)
+		case l.isBetweenItems() && p.isEnglishPremodifier(phrases[index+1:]):
+			l.prefix = append(l.prefix, p)
+		case p.startsItem():
+			l.addNoun(p, context)
 		case p.role == roleConjunction:
 			l.endItem()
 		case p.role == roleTrailingCount || p.role == roleCount && countsTrail:
 			l.setLastQuantity(parseQuantity(p))
-		case p.role == roleCount || p.role == roleNumber && next.startsItem():
-			l.pendingQuantity, l.prefix = parseQuantity(p), nil
-		case p.role == roleModifier || p.role == roleDescriptor || p.role == roleIntroducer:
+		case p.role == roleCount || p.role == roleNumber && context.next.startsItem() && !context.previous.isBrandName():
+			l.pendingQuantity, l.prefix, l.hasDescription = parseQuantity(p), nil, true
+		case p.isAttribute():
 			l.addAttribute(p, phrases[index+1:])
 		case p.role == roleNumber && l.current != nil:
 			l.current.extend(p)
@@ -95,102 +105,147 @@ func (p phrase) startsItem() bool {
 	return p.role == roleGoods || p.role == roleUnlisted || p.role == roleUnknown
 }
 
-// isAttributeValue reports whether p can be the colour, flavour or brand that an introducer announces.
+func (p phrase) isGoods() bool {
+	return p.role == roleGoods
+}
+
+func (p phrase) isAttribute() bool {
+	return slices.Contains([]role{roleModifier, roleDescriptor, roleIntroducer, roleSubject, roleOpener, roleFlavour}, p.role)
+}
+
+// isAttributeValue reports whether an introducer makes a plain value of p: "màu ngà" is a colour, but "loại fake" is counterfeit.
 func isAttributeValue(p phrase) bool {
-	switch p.role {
-	case roleGoods:
-		return p.findSense(roleGoods).kind.category == api.CategoryFood
-	case roleUnknown, roleUnlisted, roleNumber, roleUnit:
-		return len(p.words) <= maxAttributeWordCount
-	case roleModifier:
-		return p.canBe(roleGoods) // "màu ngà" is a colour, but "loại fake" is still counterfeit.
+	return p.role == roleNumber || p.role == roleModifier && p.canBe(roleGoods)
+}
+
+// continuesModelCode reports whether p starts with a number inside a code such as "WH1000XM5", which is not a quantity.
+func continuesModelCode(p, previous phrase) bool {
+	return p.words[0].isNumber && !p.startsItem() && p.role != roleModifier &&
+		previous.role == roleUnknown && previous.words[len(previous.words)-1].end == p.words[0].start
+}
+
+// updateOpening returns the construction that awaits a value after previous, given the one that did before it.
+func updateOpening(opening role, previous phrase) role {
+	switch {
+	case previous.role == roleIntroducer || previous.role == roleSubject:
+		return previous.role
+	case previous.role == roleUnit && opening != roleOpener:
+		return opening // "hình khẩu súng"
+	case previous.canBe(roleOpener) && !previous.startsItem() && previous.role != roleLinker && previous.role != roleConjunction:
+		return roleOpener
+	case opening == roleOpener && (previous.role == roleFiller || previous.role == roleDescriptor):
+		return opening // "for my little nephew"
 	default:
-		return false
+		return ""
 	}
 }
 
-func (l *listParser) addGoods(p, previous phrase) {
-	head := p.findSense(roleGoods)
-	if l.current == nil || l.pendingQuantity > 0 || !l.current.isContinuedBy(head, previous) {
-		l.startItem(p, head)
+func (l *listParser) isBetweenItems() bool {
+	return l.current == nil || l.pendingQuantity > 0
+}
+
+// isEnglishPremodifier reports whether p is an unknown word or a flavour before an English noun, which is the head.
+func (p phrase) isEnglishPremodifier(following []phrase) bool {
+	noun := findNoun(following)
+	if !noun.isGoods() || !noun.isEnglishGoods() {
+		return false
 	}
-	l.current.extend(p)
-	// Without diacritics a phrase can name several kinds. All apply, so that the strictest decides.
-	for _, s := range p.senses {
-		if s.role == roleGoods {
-			l.current.addKinds(s.kind)
+	if p.isGoods() {
+		kind := noun.findSense(roleGoods).kind
+		return p.canBe(roleFlavour) && p.isEnglishGoods() && kind.isConsumable() && kind != p.findSense(roleGoods).kind
+	}
+	isVietnamese := slices.ContainsFunc(p.words, word.hasDiacritics) && !p.isProperName()
+	return p.role == roleUnknown && len(p.words) <= maxAttributeWordCount && !isVietnamese
+}
+
+// findNoun returns the first of phrases that is not an adjective or unknown, or the zero phrase.
+func findNoun(phrases []phrase) phrase {
+	return getPhrase(phrases, slices.IndexFunc(phrases, func(p phrase) bool {
+		return p.role != roleDescriptor && p.role != roleModifier && p.role != roleUnknown
+	}))
+}
+
+// addNoun starts an item with p, or attaches p to the current one.
+func (l *listParser) addNoun(p phrase, context attachContext) {
+	switch l.classifyNoun(p, context) {
+	case attachmentNone:
+		l.startItem(p)
+	case attachmentDependent:
+		l.addDependent(p)
+	case attachmentDescription:
+		if context.previous.role != roleFiller || l.current.head == nil {
+			l.current.extend(p)
 		}
+	case attachmentComponent:
+		l.current.extend(p)
+		l.current.addGoods(p)
 	}
 	l.applyPrefix()
 }
 
-// isContinuedBy reports whether goods are an ingredient of m ("mì có thịt") or name it again ("thuốc Panadol").
-func (m *mention) isContinuedBy(goods *sense, previous phrase) bool {
-	if m.head == nil || m.head.kind.category != goods.kind.category {
-		return false
-	}
-	if previous.role == roleLinker {
-		return goods.kind.category == api.CategoryFood || goods.kind.category == api.CategoryMedicine
-	}
-	if m.head.isProductName {
-		return goods.isEnglish && goods.kind == m.head.kind
-	}
-	isSecondName := goods.isProductName || goods.isEnglish && !m.head.isEnglish
-	return isSecondName && (goods.kind == m.head.kind || m.head.takesVariety && goods.kind.category == api.CategoryMedicine)
-}
-
-func (l *listParser) addUnknown(p, previous, next phrase) {
+func (l *listParser) classifyNoun(p phrase, context attachContext) attachment {
 	switch {
-	case p.role == roleUnknown && p.isProperName() && next.role == roleGoods && next.isEnglishGoods() && l.current == nil:
-		l.prefix = append(l.prefix, p)
-	case l.current != nil && l.pendingQuantity == 0 && l.current.absorbsUnknown(p, previous, next):
-		if previous.role != roleFiller || l.current.head == nil {
-			l.current.extend(p)
-		}
+	case l.isBetweenItems():
+		return attachmentNone
+	case p.isGoods():
+		return l.current.classifyGoods(p, context)
 	default:
-		l.startItem(p, nil)
-		l.applyPrefix()
+		return l.current.classifyUnknown(p, context)
 	}
 }
 
-// absorbsUnknown reports whether p continues an unknown item, or is the variety, model or proper name of a known one.
-func (m *mention) absorbsUnknown(p, previous, next phrase) bool {
-	if m.head == nil {
-		return p.role == roleUnknown || previous.startsItem() && len(p.words) == 1
+func (l *listParser) addDependent(p phrase) {
+	l.current.hasDependent = true
+	l.current.extend(p)
+	if last := l.mentions[len(l.mentions)-1]; last.host == l.current && last.head == nil && !p.isGoods() {
+		last.extend(p)
+		return
 	}
-	if p.role == roleUnlisted || len(p.words) > maxAttributeWordCount || previous.role == roleUnit || previous.role == roleLinker {
-		return false
-	}
-	isVariety := m.head.takesVariety && previous.role != roleFiller && previous.role != roleMeasure
-	isModel := previous.isBrandName() && (next.role == roleNumber || len(p.words) == 1 && !p.words[0].hasDiacritics())
-	return isVariety || isModel || p.isProperName() && !m.isTitleCase
-}
-
-func (p phrase) isBrandName() bool {
-	return slices.ContainsFunc(p.senses, func(s *sense) bool { return s.isBrand || s.isProductName })
-}
-
-// isProperName reports whether each word of p starts with a capital.
-func (p phrase) isProperName() bool {
-	return len(p.words) <= maxAttributeWordCount && !slices.ContainsFunc(p.words, func(w word) bool { return !w.isCapitalized })
+	dependent := newMention(p)
+	dependent.host = l.current
+	l.mentions = append(l.mentions, dependent)
 }
 
 // addAttribute attaches p to the current item or, where English puts it before its noun, to the next.
 func (l *listParser) addAttribute(p phrase, following []phrase) {
 	l.hasDescription = true
-	nounIndex := slices.IndexFunc(following, func(p phrase) bool { return p.role != roleDescriptor && p.role != roleModifier })
-	precedesEnglishNoun := getPhrase(following, nounIndex).isEnglishGoods()
+	noun := findNoun(following)
+	precedesEnglishNoun := noun.isEnglishGoods() && !noun.canBe(roleUnit)
 	if l.current == nil || precedesEnglishNoun && (l.pendingQuantity > 0 || l.current.head != nil && l.current.head.isEnglish) {
 		l.prefix = append(l.prefix, p)
 		return
 	}
 	l.current.extend(p)
 	l.current.applyModifier(p)
+	if last := l.mentions[len(l.mentions)-1]; last.host == l.current {
+		last.applyModifier(p) // In "áo cho túi fake" it is not certain which of them is meant.
+	}
 }
 
-func (l *listParser) startItem(p phrase, head *sense) {
-	l.current = &mention{head: head, start: p.words[0].start, isTitleCase: len(p.words) > 1 && p.words[1].isCapitalized}
-	l.current.extend(p)
+func newMention(p phrase) *mention {
+	created := &mention{start: p.words[0].start, isUnlisted: p.role == roleUnlisted, isTitleCase: len(p.words) > 1 && p.words[1].isCapitalized}
+	created.extend(p)
+	if p.isGoods() {
+		created.head = p.findSense(roleGoods)
+		created.addGoods(p)
+	}
+	return created
+}
+
+// addGoods adds every kind that p can name, as it can without diacritics, so that the strictest decides.
+func (m *mention) addGoods(p phrase) {
+	for _, s := range p.senses {
+		if s.role == roleGoods {
+			m.addKinds(s.kind)
+		}
+	}
+	if p.isGuess {
+		m.minimum = consultantRule
+	}
+}
+
+func (l *listParser) startItem(p phrase) {
+	l.current = newMention(p)
 	l.current.quantity, l.pendingQuantity = l.pendingQuantity, 0
 	l.mentions = append(l.mentions, l.current)
 }
@@ -207,7 +262,7 @@ func (l *listParser) applyPrefix() {
 // endItem handles a separator. A modifier that found no item, such as "hàng fake", becomes an item itself.
 func (l *listParser) endItem() {
 	if index := slices.IndexFunc(l.prefix, phrase.addsKind); index >= 0 {
-		l.startItem(l.prefix[index], nil)
+		l.startItem(l.prefix[index])
 		l.applyPrefix()
 	}
 	l.setLastQuantity(l.pendingQuantity)
@@ -221,13 +276,18 @@ func (p phrase) addsKind() bool {
 }
 
 func (l *listParser) setLastQuantity(quantity int) {
-	if last := len(l.mentions) - 1; last >= 0 && l.mentions[last].quantity == 0 {
-		l.mentions[last].quantity = quantity
+	if len(l.mentions) > 0 {
+		last := l.mentions[len(l.mentions)-1]
+		counted := cmp.Or(last.host, last)
+		counted.quantity = cmp.Or(counted.quantity, quantity)
 	}
 }
 
 func (m *mention) extend(p phrase) {
-	m.end = max(m.end, p.words[len(p.words)-1].end)
+	m.fullEnd = max(m.fullEnd, p.words[len(p.words)-1].end)
+	if !m.hasDependent {
+		m.end = m.fullEnd
+	}
 }
 
 func (m *mention) applyModifier(p phrase) {

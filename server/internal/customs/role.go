@@ -8,8 +8,8 @@ type roleContext struct {
 	followsItem bool
 	// isAlone is true when the rest of the clause is only amounts.
 	isAlone bool
-	// next is the zero phrase at the end of the clause.
-	next phrase
+	// previous and next are the zero phrase at the ends of the clause.
+	previous, next phrase
 }
 
 // resolveRoles gives each phrase of a clause one role: "vàng" is gold by itself, and a colour after "áo".
@@ -22,7 +22,7 @@ func resolveRoles(phrases []phrase) {
 	}
 	context := roleContext{isAlone: contentCount == 1}
 	for index := range phrases {
-		context.next = getPhrase(phrases, index+1)
+		context.previous, context.next = getPhrase(phrases, index-1), getPhrase(phrases, index+1)
 		phrases[index].role = selectRole(phrases[index], context)
 		switch phrases[index].role {
 		case roleGoods, roleUnlisted, roleUnknown:
@@ -31,6 +31,30 @@ func resolveRoles(phrases []phrase) {
 			context.followsItem = false
 		}
 	}
+	markPreamble(phrases)
+}
+
+// markPreamble makes fillers of the unknown words before "gửi áo len", since they say who sends it or why.
+func markPreamble(phrases []phrase) {
+	itemIndex := slices.IndexFunc(phrases, func(p phrase) bool { return p.role == roleGoods || p.role == roleUnlisted })
+	for index := itemIndex - 1; index >= 0; index-- {
+		if phrases[index].canBe(roleVerb) {
+			for preambleIndex, p := range phrases[:index] {
+				if p.role == roleUnknown && !slices.ContainsFunc(phrases[:index], phrase.signalsItem) {
+					phrases[preambleIndex].role = roleFiller
+				}
+			}
+			return
+		}
+		if phrases[index].role == roleConjunction || phrases[index].role == roleUnknown {
+			return
+		}
+	}
+}
+
+// signalsItem reports whether p shows that unknown words next to it name an item.
+func (p phrase) signalsItem() bool {
+	return p.role == roleConjunction || p.role == roleCount || p.role == roleMeasure || p.role == roleUnit || p.canBe(roleVerb)
 }
 
 // getPhrase returns phrases[index], or the zero phrase when index is out of range.
@@ -49,20 +73,22 @@ func (p phrase) isEnglishGoods() bool {
 	return slices.ContainsFunc(p.senses, func(s *sense) bool { return s.isEnglish })
 }
 
-// startsProperName reports whether p only resembles a listed word, as "Tiên" of "Tiên Lãng" resembles "tiền".
-func startsProperName(p, next phrase) bool {
-	return len(p.words) == 1 && p.words[0].hasDiacritics() && !p.isSpelledAs(p.senses[0]) &&
-		p.isProperName() && next.isUnknown() && next.isProperName()
+// resemblesListedWord reports whether p only resembles a listed word, as "che" of "che khuyết điểm" resembles "chè".
+func resemblesListedWord(p phrase, context roleContext) bool {
+	isAccentedUnknown := func(p phrase) bool { return p.isUnknown() && slices.ContainsFunc(p.words, word.hasDiacritics) }
+	return len(p.words) == 1 && !slices.ContainsFunc(p.senses, p.isSpelledAs) &&
+		(isAccentedUnknown(context.previous) || isAccentedUnknown(context.next))
 }
 
 // defaultRoleOrder ranks the senses that the context does not decide.
 var defaultRoleOrder = []role{
 	roleCount, roleTrailingCount, roleConjunction, roleLinker, roleFiller,
 	roleGoods, roleMeasure, roleUnlisted, roleModifier, roleNumber, roleUnit, roleDescriptor, roleIntroducer,
+	roleSubject, roleOpener, roleFlavour, roleVerb,
 }
 
 func selectRole(p phrase, context roleContext) role {
-	if p.isUnknown() || context.followsItem && startsProperName(p, context.next) {
+	if p.isUnknown() || context.followsItem && resemblesListedWord(p, context) {
 		return roleUnknown
 	}
 	next := context.next
@@ -72,6 +98,9 @@ func selectRole(p phrase, context roleContext) role {
 	if context.isAlone {
 		preferred = append(preferred, roleGoods, roleUnlisted)
 	}
+	if context.followsItem && next.isUnknown() && !p.canBe(roleConjunction, roleLinker, roleModifier, roleIntroducer, roleFiller) {
+		preferred = append(preferred, roleOpener)
+	}
 	if precedesGoods || next.isUnknown() && p.canBe(roleGoods) {
 		preferred = append(preferred, roleUnit)
 	}
@@ -79,8 +108,12 @@ func selectRole(p phrase, context roleContext) role {
 		preferred = append(preferred, roleUnlisted)
 	}
 	if context.followsItem || next.isEnglishGoods() {
-		preferred = append(preferred, roleConjunction, roleLinker, roleModifier, roleIntroducer, roleDescriptor)
+		preferred = append(preferred, roleConjunction, roleLinker, roleModifier, roleSubject, roleIntroducer, roleDescriptor)
 	}
 	preferred = append(preferred, defaultRoleOrder...)
-	return preferred[slices.IndexFunc(preferred, func(candidate role) bool { return p.canBe(candidate) })]
+	selected := preferred[slices.IndexFunc(preferred, func(candidate role) bool { return p.canBe(candidate) })]
+	if !context.followsItem && !next.isEnglishGoods() && (selected == roleSubject || selected == roleOpener || selected == roleFlavour) {
+		return roleUnknown // It has no item to describe.
+	}
+	return selected
 }

@@ -6,6 +6,8 @@ import "slices"
 type phrase struct {
 	words  []word
 	senses []*sense
+	// isGuess is true when the senses assume a typing error that could also be another word.
+	isGuess bool
 	// role is set by resolveRoles.
 	role role
 }
@@ -29,18 +31,21 @@ const (
 	nonGoodsCost    = 2
 	bareUnitCost    = 2
 	inexactCost     = 1
+	// A guess costs more than two listed phrases, so that "đồ có" is never read as "đồ cổ".
+	guessCost = 30
 )
 
 // segmentClause splits words into the phrases of the lowest total cost; on a tie, the earlier phrase is the longer.
 // Greedy longest match would misread "mắm tôm khô bò" or "hàng gia đình".
 func segmentClause(words []word) []phrase {
 	usesDiacritics := slices.ContainsFunc(words, word.hasDiacritics)
+	corrected := correctSpelling(words)
 	// best[index] starts the cheapest segmentation of words[index:], which costs totalCosts[index].
 	best := make([]phrase, len(words))
 	totalCosts := make([]int, len(words)+1)
 	for index := len(words) - 1; index >= 0; index-- {
 		best[index], totalCosts[index] = phrase{words: words[index : index+1]}, unknownWordCost+totalCosts[index+1]
-		for _, candidate := range listCandidates(words[index:], usesDiacritics) {
+		for _, candidate := range listCandidates(words[index:], corrected[index:], usesDiacritics) {
 			cost := calculateCost(candidate, usesDiacritics) + totalCosts[index+len(candidate.words)]
 			if cost <= totalCosts[index] {
 				best[index], totalCosts[index] = candidate, cost
@@ -59,25 +64,43 @@ func segmentClause(words []word) []phrase {
 	return phrases
 }
 
-// listCandidates returns the listed phrases with which words starts, shortest first.
-func listCandidates(words []word, usesDiacritics bool) []phrase {
-	matches := slices.DeleteFunc(getLexicon().appendMatches(nil, words), func(s *sense) bool {
-		return !slices.EqualFunc(words[:len(s.words)], s.words, word.isCompatibleWith)
-	})
+// listCandidates returns the listed phrases with which words starts, shortest first. corrected is correctSpelling(words).
+func listCandidates(words, corrected []word, usesDiacritics bool) []phrase {
+	matches := getLexicon().root.appendMatches(nil, corrected)
 	slices.SortStableFunc(matches, func(a, b *sense) int { return len(a.words) - len(b.words) })
 
 	var candidates []phrase
 	for _, match := range matches {
-		if len(candidates) == 0 || len(candidates[len(candidates)-1].words) < len(match.words) {
-			candidates = append(candidates, phrase{words: words[:len(match.words)]})
+		candidate := phrase{words: corrected[:len(match.words)]}
+		conflictCount := countConflicts(candidate.words, match.words)
+		isPartlyAccented := len(match.words) == 1 && candidate.words[0].hasDiacritics() && !candidate.isSpelledAs(match) // "tràm" is not "trầm".
+		candidate.isGuess = conflictCount > 0 || isPartlyAccented || slices.ContainsFunc(candidate.words, func(w word) bool { return w.isGuess })
+		isCorrected := !slices.Equal(candidate.words, words[:len(match.words)])
+		isDistinctive := len(match.words) > 1 || conflictCount == 0 && (!isCorrected || len(words[0].key) >= minCorrectedLength)
+		if conflictCount > 1 || candidate.isGuess && match.role != roleGoods || !isDistinctive {
+			continue
 		}
-		last := &candidates[len(candidates)-1]
-		last.senses = append(last.senses, match)
+		index := slices.IndexFunc(candidates, func(p phrase) bool { return len(p.words) == len(match.words) && p.isGuess == candidate.isGuess })
+		if index < 0 {
+			index, candidates = len(candidates), append(candidates, candidate)
+		}
+		candidates[index].senses = append(candidates[index].senses, match)
 	}
 	for index := range candidates {
 		candidates[index].dropInexactSenses(usesDiacritics)
 	}
 	return candidates
+}
+
+// countConflicts returns how many typed words have diacritics that contradict the listed word.
+func countConflicts(typed, listed []word) int {
+	conflictCount := 0
+	for index := range typed {
+		if !typed[index].isCompatibleWith(listed[index]) {
+			conflictCount++
+		}
+	}
+	return conflictCount
 }
 
 // dropInexactSenses prefers the senses that are spelled as typed. In a clause without diacritics the spelling is
@@ -100,6 +123,9 @@ func calculateCost(candidate phrase, usesDiacritics bool) int {
 	}
 	if candidate.canBe(roleUnit) {
 		cost += nonGoodsCost + bareUnitCost
+	}
+	if candidate.isGuess {
+		cost += min(guessCost, unknownWordCost*len(candidate.words)-phraseCost-inexactCost)
 	}
 	if usesDiacritics && !candidate.isSpelledAs(candidate.senses[0]) {
 		cost += inexactCost

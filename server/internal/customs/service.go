@@ -102,9 +102,5 @@ func (s *Service) checkItems(ctx context.Context, destinationCode string, items 
 	if err != nil {
 		return nil, fmt.Errorf("list customs rules for %s: %w", destinationCode, err)
 	}
-	findings := make([]Finding, len(items))
-	for index, checked := range items {
-		findings[index] = decideVerdict(checked, rules)
-	}
-	return findings, nil
+	return decideVerdicts(items, rules), nil
 }

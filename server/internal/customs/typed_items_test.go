@@ -21,11 +21,7 @@ func readDestinationRules(t testing.TB, destinationCode string) []rule {
 }
 
 func checkText(description string, rules []rule) []Finding {
-	var findings []Finding
-	for _, parsed := range parseItems(description) {
-		findings = append(findings, decideVerdict(parsed, rules))
-	}
-	return findings
+	return decideVerdicts(parseItems(description), rules)
 }
 
 // formatOutcomes returns "kind=verdict" for each finding, as testdata/typed_items.tsv spells it.

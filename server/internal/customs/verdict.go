@@ -31,6 +31,8 @@ type item struct {
 	kinds []*itemKind
 	// minimum is the verdict that the item has before any rule applies: the model's, or that of an unknown item.
 	minimum rule
+	// mergedName is set on a dependent, which probably only describes the last independent item, and names them both.
+	mergedName string
 }
 
 func (i *item) addKinds(kinds ...*itemKind) {
@@ -47,6 +49,24 @@ func (i *item) listCategories() []api.Category {
 		categories = append(categories, kind.category)
 	}
 	return categories
+}
+
+// decideVerdicts returns a finding for each item, except that a dependent joins the name of its host unless its
+// verdict is stricter. Unknown words are restricted, so an allowed host never hides them.
+func decideVerdicts(items []item, rules []rule) []Finding {
+	findings := make([]Finding, 0, len(items))
+	var hostIndex int
+	for _, checked := range items {
+		finding := decideVerdict(checked, rules)
+		if checked.mergedName == "" {
+			hostIndex = len(findings)
+		} else if verdictStrictness[finding.Verdict] <= verdictStrictness[findings[hostIndex].Verdict] {
+			findings[hostIndex].Name = checked.mergedName
+			continue
+		}
+		findings = append(findings, finding)
+	}
+	return findings
 }
 
 // decideVerdict returns the strictest of the item's minimum and the rules that apply to it; on a tie, the most specific.

@@ -21,6 +21,8 @@ type word struct {
 	letterMarks   uint64
 	isNumber      bool
 	isCapitalized bool
+	// isGuess is true when key is not what was typed, but the listed key that is most like it.
+	isGuess bool
 	// start and end are byte offsets in the source text.
 	start, end int
 }
