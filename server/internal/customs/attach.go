@@ -18,6 +18,8 @@ const (
 	attachmentDescription
 	// attachmentComponent extends the name and adds its kinds to the item.
 	attachmentComponent
+	// attachmentHead is a component that ends an English compound, and so says what the item is: "dress shoes".
+	attachmentHead
 )
 
 // maxAttributeWordCount bounds the unknown words that can pass as a brand, a variety or an attribute of any item.
@@ -47,11 +49,13 @@ func (m *mention) classifyGoods(p phrase, context attachContext) attachment {
 		isFood && (context.opening == roleSubject || context.opening == roleIntroducer),
 		isFlavour && (context.previous.role == roleOpener || m.head.takesVariety && min(len(m.head.words), len(p.words)) == 1):
 		return attachmentDescription
+	case m.head.isEnglish && !m.head.isPlural && goods.isEnglish && context.previous.isGoods() && !p.canBe(roleUnit):
+		return attachmentHead
 	case m.hasComponent(goods, context.previous):
 		return attachmentComponent
 	case isFlavour && goods.kind != m.head.kind && (len(p.words) == 1 || context.previous.role == roleLinker || m.head.kind.category != api.CategoryFood),
 		context.previous.canBe(roleOpener) && context.previous.role != roleDescriptor,
-		context.opening == roleSubject,
+		context.opening == roleSubject || context.opening == roleOpener && goods.isEnglish && m.head.isEnglish,
 		p.isGuess && len(p.words) == 1,
 		p.canBe(roleUnit) && goods.kind.category != m.head.kind.category,
 		len(p.words) == 1 && !p.isSpelledAs(goods) && (context.previous.role == roleUnknown || context.next.role == roleUnknown):
@@ -61,8 +65,7 @@ func (m *mention) classifyGoods(p phrase, context attachContext) attachment {
 	}
 }
 
-// hasComponent reports whether goods are an ingredient of m ("mì có thịt"), name it again ("thuốc Panadol")
-// or end an English compound ("chicken noodles").
+// hasComponent reports whether goods are an ingredient of m ("mì có thịt") or name it again ("thuốc Panadol").
 func (m *mention) hasComponent(goods *sense, previous phrase) bool {
 	head := m.head
 	if head.kind.category != goods.kind.category {
@@ -71,11 +74,8 @@ func (m *mention) hasComponent(goods *sense, previous phrase) bool {
 	if previous.role == roleLinker {
 		return goods.kind.category == api.CategoryFood || goods.kind.category == api.CategoryMedicine
 	}
-	if head.takesVariety && len(head.words) == 1 && head.kind.category == api.CategoryFood && previous.role == roleGoods {
-		return true // "khô cá đù"
-	}
-	if head.isEnglish && goods.isEnglish {
-		return previous.role == roleGoods && !head.isPlural
+	if head.takesVariety && len(head.words) == 1 && previous.role == roleGoods && (head.kind.category == api.CategoryFood || head.kind == goods.kind) {
+		return true // "khô cá đù", "album hình cưới"
 	}
 	isSecondName := head.isProductName != goods.isProductName || goods.isEnglish != head.isEnglish
 	isMedicineName := goods.kind.category == api.CategoryMedicine && (head.takesVariety || head.isProductName != goods.isProductName)
@@ -91,7 +91,7 @@ func (m *mention) classifyUnknown(p phrase, context attachContext) attachment {
 		return attachmentDescription
 	case m.head == nil && (!isCompoundNoun || context.previous.startsItem() || context.opening != ""):
 		return attachmentDescription
-	case isCompoundNoun && context.opening == "":
+	case isCompoundNoun && context.opening == "" && context.previous.role != roleGoods:
 		return attachmentNone
 	case m.head != nil && isShort && m.isDescribedBy(p, context):
 		return attachmentDescription
@@ -114,7 +114,7 @@ func (m *mention) isDescribedBy(p phrase, context attachContext) bool {
 	isForeign := !slices.ContainsFunc(p.words, word.hasDiacritics) && !p.words[0].isSyllable()
 	isBrand := isForeign && (m.head.kind.isSoldByBrand() || context.previous.isBrandName())
 	// The common one-syllable nouns are listed, so an unknown one is a part of a longer word.
-	isFragment := len(p.words) == 1 && p.words[0].isSyllable()
+	isFragment := len(p.words) == 1 && p.words[0].isSyllable() && context.next.role != roleUnlisted
 	return m.head.takesVariety || isBrand || isFragment || p.isProperName() && !m.isTitleCase
 }
 

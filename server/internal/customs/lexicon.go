@@ -146,10 +146,13 @@ func (b *lexiconBuilder) addPhrases(templates []string, meaning sense) {
 			for field := range strings.FieldsSeq(phrase) {
 				meaning.words = append(meaning.words, b.parseField(field)...)
 			}
-			meaning.isPlural = meaning.isEnglish && strings.HasSuffix(phrase, "s")
+			meaning.isPlural = meaning.isEnglish && strings.HasSuffix(phrase, "s") && !strings.HasSuffix(phrase, "ss")
 			b.addSense(meaning)
 			if meaning.isEnglish || meaning.isProductName || isLoanword(meaning) {
 				b.addPlural(meaning)
+			}
+			if meaning.role == roleGoods && phrase == template && len(meaning.words) > 1 {
+				b.addJoinedSpelling(meaning)
 			}
 		}
 	}
@@ -158,6 +161,18 @@ func (b *lexiconBuilder) addPhrases(templates []string, meaning sense) {
 // isLoanword reports whether a Vietnamese synonym is a word such as "laptop", which is too long to be a syllable.
 func isLoanword(meaning sense) bool {
 	return meaning.role == roleGoods && len(meaning.words) == 1 && len(meaning.words[0].key) > 3 && !meaning.words[0].hasDiacritics()
+}
+
+// addJoinedSpelling adds a phrase as typed without spaces and diacritics, such as "sacduphong".
+func (b *lexiconBuilder) addJoinedSpelling(spaced sense) {
+	var key string
+	for _, listed := range spaced.words {
+		key += listed.key
+	}
+	if len(key) >= minJoinedLength {
+		spaced.words = []word{{key: key}}
+		b.addSense(spaced)
+	}
 }
 
 // addPlural adds each regular English plural ending. A wrong one, such as "boxs", only matches a typing error.

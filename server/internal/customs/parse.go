@@ -147,7 +147,7 @@ func (l *listParser) isBetweenItems() bool {
 // isEnglishPremodifier reports whether p is an unknown word or a flavour before an English noun, which is the head.
 func (p phrase) isEnglishPremodifier(following []phrase) bool {
 	noun := findNoun(following)
-	if !noun.isGoods() || !noun.isEnglishGoods() {
+	if !noun.isGoods() || !noun.isEnglishGoods() && noun.words[0].isSyllable() {
 		return false
 	}
 	if p.isGoods() {
@@ -179,6 +179,12 @@ func (l *listParser) addNoun(p phrase, context attachContext) {
 	case attachmentComponent:
 		l.current.extend(p)
 		l.current.addGoods(p)
+	case attachmentHead:
+		modifierKinds := l.current.kinds
+		l.current.head, l.current.kinds = p.findSense(roleGoods), nil
+		l.current.extend(p)
+		l.current.addGoods(p)
+		l.current.addKinds(modifierKinds...)
 	}
 	l.applyPrefix()
 }

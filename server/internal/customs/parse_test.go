@@ -84,6 +84,47 @@ func TestCheckText_NeverAllowsProhibitedSynonymWithoutDiacritics(t *testing.T) {
 	}
 }
 
+func TestCheckText_NeverHidesProhibitedSynonymAfterAllowedItem(t *testing.T) {
+	t.Parallel()
+	rules := readDestinationRules(t, "US")
+	for _, kind := range getCatalog().kinds {
+		for _, synonym := range listPlainSynonyms(kind) {
+			// After clothing, a material such as "da heo" is not meat.
+			isAlsoDescriptor := segmentClause(splitClauses(synonym)[0])[0].canBe(roleDescriptor)
+			if isAlsoDescriptor || !hasVerdict(checkText(synonym, rules), api.VerdictProhibited) {
+				continue
+			}
+			for _, prefix := range []string{"áo khoác ", "sách cho mẹ ", "son môi màu đỏ, ", "giày và ", "túi đựng ", "shirts and "} {
+				actual := checkText(prefix+synonym, rules)
+
+				assert.True(t, hasVerdict(actual, api.VerdictProhibited) || hasVerdict(actual, api.VerdictRestricted), prefix+synonym)
+			}
+		}
+	}
+}
+
+func TestCheckText_MergesUncertainWordsUnlessStricter(t *testing.T) {
+	t.Parallel()
+	rules := readDestinationRules(t, "US")
+	tests := map[string]string{
+		"pate cột đèn":        "pate cột đèn",
+		"áo len cột đèn":      "áo len | cột đèn",
+		"pin cho đồ chơi":     "pin cho đồ chơi",
+		"áo len cho súng lục": "áo len | súng lục",
+	}
+	for description, expected := range tests {
+		assert.Equal(t, expected, formatNames(checkText(description, rules)))
+	}
+}
+
+func TestCheckText_NeverAllowsGuessedSpelling(t *testing.T) {
+	t.Parallel()
+
+	actual := checkText("dầu tẩy trắng", readDestinationRules(t, "US"))
+
+	assert.Equal(t, "skincare_makeup=restricted", formatOutcomes(actual))
+}
+
 func hasVerdict(findings []Finding, verdict api.Verdict) bool {
 	return slices.ContainsFunc(findings, func(finding Finding) bool { return finding.Verdict == verdict })
 }
@@ -129,9 +170,10 @@ func BenchmarkCheckText(b *testing.B) {
 		"20 items": "2 hũ mắm tôm, sac du phong, áo len màu đỏ, 1,5kg khô bò, nước hoa Chanel, túi LV fake, 3 hộp bánh pía, " +
 			"cà phê hoà tan, ốp lưng iphone 15, panadol, mật ong rừng, giày nike, 5 cuốn sách, đàn tranh, trà sen, " +
 			"hạt điều, bật lửa, dầu gió xanh, two power banks, mì tôm có thịt",
-		"1000 characters of items":      strings.Repeat("áo ", 333),
-		"1000 characters of attributes": strings.Repeat("m ", 500),
-		"1000 characters of numbers":    strings.Repeat("1x", 500),
+		"1000 characters of items":            strings.Repeat("áo ", 333),
+		"1000 characters of attributes":       strings.Repeat("m ", 500),
+		"1000 characters of misspelled words": strings.Repeat("sacjxyz ", 125),
+		"1000 characters of numbers":          strings.Repeat("1x", 500),
 	}
 	getLexicon()
 	for title, description := range descriptions {

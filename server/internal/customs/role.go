@@ -6,7 +6,7 @@ import "slices"
 type roleContext struct {
 	// followsItem is true when an item has been named since the last conjunction or count.
 	followsItem bool
-	// isAlone is true when the rest of the clause is only amounts.
+	// isAlone is true when the rest of the clause is only amounts and descriptors, or the phrase ends a list: "áo và vàng".
 	isAlone bool
 	// previous and next are the zero phrase at the ends of the clause.
 	previous, next phrase
@@ -14,14 +14,13 @@ type roleContext struct {
 
 // resolveRoles gives each phrase of a clause one role: "vàng" is gold by itself, and a colour after "áo".
 func resolveRoles(phrases []phrase) {
-	contentCount := 0
-	for _, p := range phrases {
-		if !p.canBe(roleCount, roleTrailingCount, roleMeasure, roleNumber) {
-			contentCount++
-		}
-	}
-	context := roleContext{isAlone: contentCount == 1}
+	isAmount := func(p phrase) bool { return p.canBe(roleCount, roleTrailingCount, roleMeasure, roleNumber) }
+	content := slices.DeleteFunc(slices.Clone(phrases), isAmount)
+	hasOneNoun := len(content) > 0 && !slices.ContainsFunc(content[1:], func(p phrase) bool { return p.canBe(roleGoods) || !p.canBe(roleDescriptor) })
+	var context roleContext
 	for index := range phrases {
+		endsList := index == len(phrases)-1 && getPhrase(phrases, index-1).role == roleConjunction && getPhrase(phrases, index-2).role != roleDescriptor
+		context.isAlone = hasOneNoun && !context.followsItem || endsList && slices.ContainsFunc(phrases[index].senses, phrases[index].isSpelledAsGoods)
 		context.previous, context.next = getPhrase(phrases, index-1), getPhrase(phrases, index+1)
 		phrases[index].role = selectRole(phrases[index], context)
 		switch phrases[index].role {
@@ -34,27 +33,27 @@ func resolveRoles(phrases []phrase) {
 	markPreamble(phrases)
 }
 
-// markPreamble makes fillers of the unknown words before "gửi áo len", since they say who sends it or why.
+// markPreamble makes fillers of the unknown words that name a sender or a receiver before the first item:
+// those before the verb of "ngoại gửi áo len", and those after the preposition of "gửi cho thằng út ít mứt".
 func markPreamble(phrases []phrase) {
 	itemIndex := slices.IndexFunc(phrases, func(p phrase) bool { return p.role == roleGoods || p.role == roleUnlisted })
-	for index := itemIndex - 1; index >= 0; index-- {
-		if phrases[index].canBe(roleVerb) {
-			for preambleIndex, p := range phrases[:index] {
-				if p.role == roleUnknown && !slices.ContainsFunc(phrases[:index], phrase.signalsItem) {
-					phrases[preambleIndex].role = roleFiller
-				}
-			}
-			return
-		}
-		if phrases[index].role == roleConjunction || phrases[index].role == roleUnknown {
-			return
+	if itemIndex < 0 || slices.ContainsFunc(phrases[:itemIndex], func(p phrase) bool { return p.role == roleConjunction }) {
+		return
+	}
+	verbIndex := slices.IndexFunc(phrases[:itemIndex], func(p phrase) bool { return p.canBe(roleVerb) })
+	for index, p := range phrases[:itemIndex] {
+		previous := getPhrase(phrases, index-1)
+		isSender := index < verbIndex && !slices.ContainsFunc(phrases[:verbIndex], phrase.signalsItem)
+		isReceiver := verbIndex >= 0 && index > verbIndex && previous.role == roleFiller && previous.canBe(roleOpener)
+		if p.role == roleUnknown && (isSender || isReceiver) {
+			phrases[index].role = roleFiller
 		}
 	}
 }
 
 // signalsItem reports whether p shows that unknown words next to it name an item.
 func (p phrase) signalsItem() bool {
-	return p.role == roleConjunction || p.role == roleCount || p.role == roleMeasure || p.role == roleUnit || p.canBe(roleVerb)
+	return p.role == roleCount || p.role == roleMeasure || p.role == roleUnit
 }
 
 // getPhrase returns phrases[index], or the zero phrase when index is out of range.
@@ -67,6 +66,10 @@ func getPhrase(phrases []phrase, index int) phrase {
 
 func (p phrase) isUnknown() bool {
 	return len(p.words) > 0 && p.senses == nil
+}
+
+func (p phrase) isSpelledAsGoods(s *sense) bool {
+	return s.role == roleGoods && p.isSpelledAs(s)
 }
 
 func (p phrase) isEnglishGoods() bool {

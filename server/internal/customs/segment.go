@@ -30,7 +30,9 @@ const (
 	phraseCost      = 20
 	nonGoodsCost    = 2
 	bareUnitCost    = 2
-	inexactCost     = 1
+	// A one-word name is often the start of a longer one: "thịt bò" + "sấy" beats "thịt" + "bò sấy".
+	oneWordGoodsCost = 3
+	inexactCost      = 1
 	// A guess costs more than two listed phrases, so that "đồ có" is never read as "đồ cổ".
 	guessCost = 30
 )
@@ -120,15 +122,17 @@ func calculateCost(candidate phrase, usesDiacritics bool) int {
 	cost := phraseCost
 	if !candidate.canBe(roleGoods) {
 		cost += nonGoodsCost
+	} else if len(candidate.words) == 1 {
+		cost += oneWordGoodsCost
 	}
 	if candidate.canBe(roleUnit) {
 		cost += nonGoodsCost + bareUnitCost
 	}
-	if candidate.isGuess {
-		cost += min(guessCost, unknownWordCost*len(candidate.words)-phraseCost-inexactCost)
-	}
 	if usesDiacritics && !candidate.isSpelledAs(candidate.senses[0]) {
 		cost += inexactCost
+	}
+	if candidate.isGuess {
+		return min(cost+guessCost, unknownWordCost*len(candidate.words)) // On a tie, a guess beats unknown words.
 	}
 	return cost
 }

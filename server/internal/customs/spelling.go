@@ -11,6 +11,8 @@ const (
 	minCorrectedLength = 5
 	// minFuzzyLength is the shortest typed word that may be one edit from a listed word.
 	minFuzzyLength = 7
+	// minJoinedLength is the shortest phrase that matches without its spaces. A shorter one may be an English word.
+	minJoinedLength = 6
 )
 
 // syllablePattern matches the key of a Vietnamese syllable.
