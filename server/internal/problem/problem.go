@@ -5,6 +5,7 @@ package problem
 import (
 	"errors"
 	"fmt"
+	"strconv"
 	"strings"
 	"time"
 
@@ -88,7 +89,7 @@ func (f Fields) Err() error {
 	for index, fieldError := range f {
 		descriptions[index] = fmt.Sprintf("%s: %s", fieldError.Field, fieldError.Code)
 		if fieldError.Limit != nil {
-			descriptions[index] += fmt.Sprintf(" (limit %v)", *fieldError.Limit)
+			descriptions[index] += fmt.Sprintf(" (limit %s)", strconv.FormatFloat(*fieldError.Limit, 'f', -1, 64))
 		}
 	}
 	return &Error{Code: api.ErrorCodeValidationFailed, Detail: strings.Join(descriptions, "; "), Fields: f}
