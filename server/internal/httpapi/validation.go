@@ -37,8 +37,8 @@ func validateRequest(w http.ResponseWriter, r *http.Request, route *routers.Rout
 	if isUpload(route) {
 		return limitUpload(w, r)
 	}
-	if route.Operation.RequestBody != nil {
-		if err := bufferJSONBody(w, r); err != nil {
+	if body := route.Operation.RequestBody; body != nil {
+		if err := bufferJSONBody(w, r, body.Value.Content["application/json"].Schema.Value); err != nil {
 			return err
 		}
 	}
@@ -67,7 +67,7 @@ func limitUpload(w http.ResponseWriter, r *http.Request) error {
 }
 
 // bufferJSONBody reads the body within its limits, and refuses text that PostgreSQL cannot store.
-func bufferJSONBody(w http.ResponseWriter, r *http.Request) error {
+func bufferJSONBody(w http.ResponseWriter, r *http.Request, schema *openapi3.Schema) error {
 	controller := http.NewResponseController(w)
 	if err := controller.SetReadDeadline(time.Now().Add(jsonReadTimeout)); err != nil {
 		return fmt.Errorf("set read deadline: %w", err)
@@ -82,6 +82,9 @@ func bufferJSONBody(w http.ResponseWriter, r *http.Request) error {
 	withoutEscapedBackslashes := bytes.ReplaceAll(body, []byte(`\\`), []byte(" "))
 	if !utf8.Valid(body) || bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`)) {
 		return problem.New(api.ErrorCodeMalformedRequest, "the body must be UTF-8 without NUL")
+	}
+	if body, err = normalizeJSON(body, schema); err != nil {
+		return fmt.Errorf("normalize the body: %w", err)
 	}
 	r.Body = io.NopCloser(bytes.NewReader(body))
 	// An expired read deadline would cancel a stream that follows the body.
