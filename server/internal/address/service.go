@@ -17,7 +17,6 @@ import (
 	"guixa/server/internal/address/addressdb"
 	"guixa/server/internal/api"
 	"guixa/server/internal/page"
-	"guixa/server/internal/place"
 	"guixa/server/internal/postgres"
 	"guixa/server/internal/problem"
 	"guixa/server/internal/text"
@@ -25,9 +24,8 @@ import (
 
 // Dependencies are the collaborators of a Service.
 type Dependencies struct {
-	Pool   *pgxpool.Pool
-	Now    func() time.Time
-	Places *place.Index
+	Pool *pgxpool.Pool
+	Now  func() time.Time
 }
 
 // Service manages a user's saved receivers.

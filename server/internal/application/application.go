@@ -89,7 +89,7 @@ func (a *Application) buildServices(settings config.Server, adapters Adapters) *
 		Metrics:        a.Metrics,
 		TrustedProxies: settings.TrustedProxies,
 	}
-	s.Addresses = address.NewService(address.Dependencies{Pool: pool, Now: now, Places: s.Places})
+	s.Addresses = address.NewService(address.Dependencies{Pool: pool, Now: now})
 	s.Customs = customs.NewService(customs.Dependencies{Pool: pool, Now: now})
 	s.Quotes = quote.NewService(quote.Dependencies{Pool: pool, Now: now})
 	s.Media = media.NewService(media.Dependencies{Pool: pool, Now: now, Config: settings.Media, Limiter: limiter})
