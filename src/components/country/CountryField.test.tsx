@@ -5,6 +5,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CountryField } from './CountryField';
 
+// The list renders further rows on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
@@ -45,5 +48,5 @@ test('CountryField selects a country found without diacritics', async () => {
 test('CountryField closes its sheet after a selection', async () => {
   await openPicker();
   fireEvent.press(screen.getByRole('radio', { name: 'Nhật Bản' }));
-  await waitFor(() => expect(screen.queryByLabelText('Tìm quốc gia')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Tìm quốc gia')).not.toBeOnTheScreen());
 });
