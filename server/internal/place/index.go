@@ -16,6 +16,8 @@ type Index struct {
 	stringPool string
 	cities     []cityRecord
 	regions    []Region
+	// maxWeight is the weight of the largest city.
+	maxWeight float32
 
 	names table
 	// aliases, such as "Little Saigon", suggest a city but do not identify it in an address.

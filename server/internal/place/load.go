@@ -78,6 +78,9 @@ func LoadIndex() (*Index, error) {
 
 	x.stringPool, x.cities = strings.Clone(builder.stringPool.String()), slices.Clone(x.cities)
 	x.aliases = newTable(x.stringPool, builder.aliases)
+	for _, city := range x.cities {
+		x.maxWeight = max(x.maxWeight, city.weight)
+	}
 	var group sync.WaitGroup
 	group.Go(func() { x.names = newTable(x.stringPool, builder.names) })
 	group.Go(func() { x.innerWords = newTable(x.stringPool, builder.innerWords) })

@@ -151,7 +151,8 @@ func (x *Index) rankNames(best *ranking, names table, query nameQuery) {
 // rankCorrections tries every key that is one deletion, transposition, substitution or insertion from the query's.
 func (x *Index) rankCorrections(best *ranking, query nameQuery) {
 	key := query.key
-	if len(key) < minimumWordLength || !isASCII(key) {
+	highestScore := x.maxWeight + query.bonus + typoPenalty + exactBonus
+	if len(key) < minimumWordLength || !isASCII(key) || highestScore < best.minimumScore {
 		return
 	}
 	names := x.names
