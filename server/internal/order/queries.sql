@@ -133,9 +133,10 @@ WITH newest AS NOT MATERIALIZED (
     WHERE search_text LIKE @pattern::text
     ORDER BY created_at DESC, id DESC
     LIMIT @row_limit::integer
-), all_matches AS MATERIALIZED (
+), all_matches AS (
     SELECT id, created_at, status, search_text FROM orders
     WHERE to_ngram_vector(search_text) @@ (SELECT to_ngram_query(@term::text))
+    OFFSET 0 -- Keeps the planner on orders_search_idx, without storing every match as MATERIALIZED would.
 )
 SELECT * FROM orders_with_events
 WHERE id = ANY(CASE
