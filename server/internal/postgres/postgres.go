@@ -18,6 +18,7 @@ func Connect(ctx context.Context, databaseURL string, poolSize int32) (*pgxpool.
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	config.MaxConns = poolSize
+	config.AfterConnect = registerJSONCodecs
 	config.ConnConfig.ConnectTimeout = connectTimeout
 	// After a failover, an idle connection to the old host is replaced instead of awaited.
 	config.PingTimeout = connectTimeout
