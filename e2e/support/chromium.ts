@@ -2,7 +2,13 @@ import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it is much lighter than the full browser.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Launches the installed Chromium, from CHROMIUM_PATH or PATH, so that nothing is downloaded. */
 export function getChromiumLaunchOptions(): LaunchOptions {
