@@ -4,6 +4,7 @@ import (
 	"sync"
 
 	"guixa/server/internal/api"
+	"guixa/server/internal/locale"
 )
 
 // itemKind is a row of item_kinds.csv.
@@ -48,7 +49,7 @@ func ListItemKinds(language api.Language) []api.ItemKind {
 	kinds := getCatalog().kinds
 	listed := make([]api.ItemKind, len(kinds))
 	for index, kind := range kinds {
-		name := selectTranslation(language, kind.nameVi, kind.nameEn)
+		name := locale.Text{Vi: kind.nameVi, En: kind.nameEn}.In(language)
 		listed[index] = api.ItemKind{ItemKind: kind.id, Name: name, Category: kind.category}
 	}
 	return listed

@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"guixa/server/internal/api"
+	"guixa/server/internal/locale"
 )
 
 // Finding is the verdict on one item. It holds both languages, so that it can be stored as JSON and shown to any reader.
@@ -30,7 +31,7 @@ func (f Finding) Localize(language api.Language) api.CheckedItem {
 		ItemKind:      f.ItemKind,
 		Category:      f.Category,
 		Verdict:       f.Verdict,
-		Note:          selectTranslation(language, f.NoteVi, f.NoteEn),
+		Note:          locale.Text{Vi: f.NoteVi, En: f.NoteEn}.In(language),
 		Authority:     f.Authority,
 		SourceURL:     f.SourceURL,
 		RuleUpdatedAt: f.RuleUpdatedAt,
@@ -47,11 +48,4 @@ func LocalizeFindings(findings []Finding, language api.Language) []api.CheckedIt
 		items[index] = finding.Localize(language)
 	}
 	return items
-}
-
-func selectTranslation(language api.Language, vietnamese, english string) string {
-	if language == api.LanguageEn {
-		return english
-	}
-	return vietnamese
 }

@@ -87,7 +87,8 @@ func (l *listParser) parseClause(phrases []phrase) {
 		case p.role == roleTrailingCount || p.role == roleCount && countsTrail:
 			l.setLastQuantity(parseQuantity(p))
 		case p.role == roleCount || p.role == roleNumber && context.next.startsItem() && !context.previous.isBrandName():
-			l.pendingQuantity, l.prefix, l.hasDescription = parseQuantity(p), nil, true
+			l.pendingQuantity, l.hasDescription = parseQuantity(p), true
+			l.keepPrefixModifiers()
 		case p.isAttribute():
 			l.addAttribute(p, phrases[index+1:])
 		case p.role == roleNumber && l.current != nil:
@@ -95,7 +96,7 @@ func (l *listParser) parseClause(phrases []phrase) {
 		case p.role == roleUnit && l.current == nil:
 			l.prefix, l.hasDescription = append(l.prefix, p), true
 		case p.role == roleFiller:
-			l.prefix = slices.DeleteFunc(l.prefix, func(p phrase) bool { return p.role != roleModifier })
+			l.keepPrefixModifiers()
 		}
 	}
 	l.endItem()
@@ -254,6 +255,11 @@ func (l *listParser) startItem(p phrase) {
 	l.current = newMention(p)
 	l.current.quantity, l.pendingQuantity = l.pendingQuantity, 0
 	l.mentions = append(l.mentions, l.current)
+}
+
+// keepPrefixModifiers drops the words before the next item, except those that change its kind, as in "fake 2 túi".
+func (l *listParser) keepPrefixModifiers() {
+	l.prefix = slices.DeleteFunc(l.prefix, func(p phrase) bool { return p.role != roleModifier })
 }
 
 func (l *listParser) applyPrefix() {
