@@ -129,7 +129,7 @@ func (a *Application) scheduleMaintenance() {
 	a.queue.Schedule("fail_interrupted_replies", recoveryInterval, s.Chats.FailInterrupted)
 	a.queue.Schedule("delete_expired_credentials", cleanupInterval, s.Accounts.DeleteExpired)
 	a.queue.Schedule("delete_unused_media", cleanupInterval, s.Media.DeleteUnused)
-	a.queue.Schedule("delete_unused_quotes", cleanupInterval, s.Quotes.DeleteUnused)
+	a.queue.Schedule("delete_expired_quotes", cleanupInterval, s.Quotes.DeleteExpired)
 	a.queue.Schedule("delete_empty_chats", cleanupInterval, s.Chats.DeleteEmpty)
 	a.queue.Schedule("delete_orphaned_files", volumeScanInterval, s.Media.DeleteOrphanedFiles)
 }

@@ -3,7 +3,6 @@ package httpapi_test
 import (
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -17,7 +16,7 @@ func waitForLogLine(t *testing.T, server *testserver.Server, response testserver
 	t.Helper()
 	requestID := response.Header.Get("X-Request-Id")
 	require.NotEmpty(t, requestID)
-	require.Eventually(t, func() bool { return strings.Contains(server.Logs.String(), requestID) }, 10*time.Second, 10*time.Millisecond)
+	testserver.WaitUntil(t, "the request is logged", func() bool { return strings.Contains(server.Logs.String(), requestID) })
 }
 
 func TestRequestLog_NamesRouteAndStatusUnderRequestID(t *testing.T) {

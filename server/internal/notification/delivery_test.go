@@ -16,8 +16,6 @@ import (
 	"guixa/server/internal/testserver"
 )
 
-const waitTimeout, pollInterval = time.Minute, 10 * time.Millisecond
-
 func useSender(sender push.Sender) testserver.Option {
 	return func(_ map[string]string, adapters *application.Adapters) { adapters.Push = sender }
 }
@@ -43,7 +41,7 @@ func (f fixture) countPendingPushes(t *testing.T) int {
 
 func (f fixture) waitForEmptyOutbox(t *testing.T) {
 	t.Helper()
-	require.Eventually(t, func() bool { return f.countPendingPushes(t) == 0 }, waitTimeout, pollInterval)
+	testserver.WaitUntil(t, "the outbox is empty", func() bool { return f.countPendingPushes(t) == 0 })
 }
 
 func TestPush_ReachesTheOwnersDeviceOnce(t *testing.T) {
@@ -90,7 +88,7 @@ func TestPush_DeletesAnUnregisteredToken(t *testing.T) {
 
 	f.addNote("Đã cân hàng")
 
-	assert.Eventually(t, func() bool { return f.countRows(t, "SELECT count(push_token) FROM sessions") == 0 }, waitTimeout, pollInterval)
+	testserver.WaitUntil(t, "the token is deleted", func() bool { return f.countRows(t, "SELECT count(push_token) FROM sessions") == 0 })
 }
 
 func TestPush_IsNotRepeatedWhenAnotherDeviceRejectsIt(t *testing.T) {
@@ -111,7 +109,7 @@ func TestPush_IsRetriedWhenTheGatewayReturns(t *testing.T) {
 	f.owner.RegisterDevice()
 	gateway.SetDown(true)
 	f.addNote("Đã cân hàng")
-	require.Eventually(t, func() bool { return gateway.CountRefusedRequests() > 0 }, waitTimeout, pollInterval)
+	testserver.WaitUntil(t, "the gateway has refused a request", func() bool { return gateway.CountRefusedRequests() > 0 })
 
 	gateway.SetDown(false)
 

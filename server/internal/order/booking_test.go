@@ -123,7 +123,7 @@ func TestCreateOrder_ReturnsSameOrderAfterQuoteIsDeleted(t *testing.T) {
 	input := f.sender.NewOrderInput()
 	expected := testserver.Decode[api.Order](f.sender.Post("/orders", input))
 	f.Clock.Advance(quote.Lifetime)
-	require.NoError(t, f.Services.Quotes.DeleteUnused(t.Context()))
+	require.NoError(t, f.Services.Quotes.DeleteExpired(t.Context()))
 
 	assert.Equal(t, expected, testserver.Decode[api.Order](f.sender.Post("/orders", input)))
 }

@@ -79,8 +79,8 @@ func (s *Service) GetUnexpired(ctx context.Context, userID, id uuid.UUID) (api.Q
 	return convertQuote(row), nil
 }
 
-// DeleteUnused removes expired quotes. No order needs one: each holds a copy of its option.
-func (s *Service) DeleteUnused(ctx context.Context) error {
+// DeleteExpired removes expired quotes. No order needs one: each holds a copy of its option.
+func (s *Service) DeleteExpired(ctx context.Context) error {
 	if err := s.queries.DeleteQuotes(ctx, s.deps.Now().Add(-Lifetime)); err != nil {
 		return fmt.Errorf("delete expired quotes: %w", err)
 	}

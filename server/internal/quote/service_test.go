@@ -82,7 +82,7 @@ func TestGetUnexpired_RefusesQuoteOfAnotherUser(t *testing.T) {
 	assert.Equal(t, api.ErrorCodeQuoteExpired, problem.GetCode(err))
 }
 
-func TestDeleteUnused_RemovesOnlyExpiredQuotes(t *testing.T) {
+func TestDeleteExpired_RemovesOnlyExpiredQuotes(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	sender := server.NewSender()
@@ -91,7 +91,7 @@ func TestDeleteUnused_RemovesOnlyExpiredQuotes(t *testing.T) {
 	sender.CreateQuote("US")
 	server.Clock.Advance(quote.Lifetime - time.Minute)
 
-	require.NoError(t, server.Services.Quotes.DeleteUnused(t.Context()))
+	require.NoError(t, server.Services.Quotes.DeleteExpired(t.Context()))
 
 	var actual []string
 	require.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT array_agg(destination_code) FROM quotes").Scan(&actual))
