@@ -107,7 +107,7 @@ function PostalFields({ address, countryCode }: { address: AddressBinding; count
         control={address.control}
         name={address.getPath('postcode')}
         label={t('form.postcode')}
-        placeholder={example ? t('form.example', { example }) : destination && t('form.optional')}
+        placeholder={example ?? (destination && t('form.optional'))}
         errorMessages={example ? { invalid_postcode: t('form.invalidPostcode', { example }) } : {}}
         className="flex-1"
         keyboardType={example && /^[\d -]+$/.test(example) ? 'numbers-and-punctuation' : 'default'}

@@ -90,8 +90,9 @@ export function SavedAddressCard(props: SavedAddressCardProps) {
           ) : null}
           <Text variant="caption">{formatStreet(address)}</Text>
           <Text variant="caption">{formatLocality(address)}</Text>
+          <Text variant="caption">{getCountryName(address.country_code, language)}</Text>
           <Text variant="caption" color="textMuted">
-            {getCountryName(address.country_code, language)} · {phone}
+            {phone}
           </Text>
         </View>
         <Icon icon={Pencil} color="textMuted" size={16} />

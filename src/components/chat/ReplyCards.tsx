@@ -97,9 +97,9 @@ function OptionRow({ option }: { option: QuoteOption }) {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
-    <View accessible className="flex-row items-center gap-2.5">
+    <View accessible className="flex-row items-center gap-2">
       <Icon icon={modeAppearances[option.mode].icon} color="textMuted" />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1">
         <View>
           <Text variant="caption" weight="medium">
             {t(`mode.${option.mode}`)}
@@ -108,7 +108,9 @@ function OptionRow({ option }: { option: QuoteOption }) {
             {formatTransitDays(option)}
           </Text>
         </View>
-        <Text weight="bold">{formatVnd(option.price_vnd, language)}</Text>
+        <Text weight="bold" className="ml-auto">
+          {formatVnd(option.price_vnd, language)}
+        </Text>
       </View>
     </View>
   );

@@ -48,7 +48,7 @@ export function ParcelFields({ form, submit }: Pick<QuoteForm, 'form' | 'submit'
         </View>
       </Field>
       <Field label={t('form.dimensions')} error={translateFieldError(sideError)}>
-        <View className="flex-row gap-2">
+        <View className="flex-row gap-1">
           {SIDES.map((side, index) => {
             const nextSide = SIDES[index + 1];
             return (
@@ -70,7 +70,7 @@ export function ParcelFields({ form, submit }: Pick<QuoteForm, 'form' | 'submit'
                   className="flex-1"
                 />
                 {nextSide && (
-                  <Text aria-hidden color="textMuted" className="pt-3.5">
+                  <Text aria-hidden color="textMuted" className="self-center">
                     ×
                   </Text>
                 )}

@@ -52,7 +52,7 @@ export function QuoteOptionCard({ option, isSelected, onPress }: QuoteOptionCard
           <Text variant="caption" color="textMuted">
             {transit} · {weight}
           </Text>
-          <StatusChip label={tag} tone={appearance.tone} />
+          <StatusChip label={tag} tone={option.tag === 'cheapest' ? 'success' : appearance.tone} />
         </WrappingRow>
       </View>
     </Card>

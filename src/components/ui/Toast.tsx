@@ -62,7 +62,7 @@ function ToastView({ message, title, tone = 'success', onPress }: Toast) {
 
   const content = (
     <View
-      className="flex-row items-center gap-3 rounded-hero border border-border bg-surface p-3"
+      className="flex-row items-center gap-3 rounded-hero border border-border-strong bg-surface p-3"
       style={SHADOW}
     >
       <IconTile icon={icon} tone={tileTone} size={36} />

@@ -34,7 +34,7 @@ export const auth: Translation<typeof source> = {
     resetPassword: {
       title: 'Forgot password',
       introTitle: 'Get back in',
-      introMessage: 'Enter the 6-digit code that we e-mail you, then choose a new password.',
+      introMessage: 'We will send you a 6-digit code to set a new password.',
     },
     submit: 'Send code',
   },

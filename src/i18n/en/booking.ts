@@ -4,7 +4,7 @@ import type { booking as source } from '../vi/booking';
 export const booking: Translation<typeof source> = {
   steps: {
     destination: 'Where is it going?',
-    quote: 'How should it travel?',
+    quote: 'Which service?',
     contacts: 'Sender and receiver',
     goods: 'What is in the box?',
     review: 'Review your order',

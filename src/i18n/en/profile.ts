@@ -45,7 +45,7 @@ export const profile: Translation<typeof source> = {
   },
   email: {
     title: 'Change e-mail',
-    introTitle: 'Move to another e-mail',
+    introTitle: 'Use a new e-mail',
     introMessage:
       'We send a 6-digit code to the new address. Your orders and addresses stay as they are.',
     label: 'New e-mail',
