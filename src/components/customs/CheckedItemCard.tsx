@@ -39,19 +39,11 @@ export function CheckedItemCard({ item }: { item: CheckedItem }) {
       </View>
       {item.note ? <Text variant="caption">{item.note}</Text> : null}
       <View>
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          {ruleDetails.map((detail) => (
-            <Text
-              key={detail}
-              variant="badge"
-              weight="regular"
-              color="textMuted"
-              className="shrink"
-            >
-              {detail}
-            </Text>
-          ))}
-        </View>
+        {ruleDetails.map((detail) => (
+          <Text key={detail} variant="badge" weight="regular" color="textMuted">
+            {detail}
+          </Text>
+        ))}
         {item.source_url ? <SourceLink url={item.source_url} /> : null}
       </View>
     </Card>

@@ -48,6 +48,7 @@ export const OrderCard = memo(function OrderCard({ order, onOpen }: OrderCardPro
         <Text
           variant="caption"
           weight="semibold"
+          className="ml-auto"
           color={status === 'cancelled' ? 'textMuted' : 'text'}
         >
           {order.confirmed_vnd === undefined ? `${t('common:estimate')} ${price}` : price}

@@ -8,7 +8,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 export function DestinationBadge({ countryCode }: { countryCode: string }) {
   const language = useLanguage();
   return (
-    <View className="min-h-10 max-w-32 shrink flex-row items-center gap-1.5 rounded-full border border-border bg-surface pl-2 pr-2.5">
+    <View className="min-h-10 max-w-36 shrink flex-row items-center gap-1.5 rounded-full border border-border bg-surface pl-2 pr-2.5">
       <Flag countryCode={countryCode} size={20} />
       <Text
         variant="caption"

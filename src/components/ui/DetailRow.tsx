@@ -17,7 +17,7 @@ export function DetailRow({ label, value, isProminent = false }: DetailRowProps)
       <Text
         variant={isProminent ? 'heading' : 'body'}
         weight={isProminent ? 'bold' : 'semibold'}
-        className="max-w-full"
+        className="ml-auto max-w-full"
       >
         {value}
       </Text>

@@ -24,7 +24,7 @@ export const scan: Translation<typeof source> = {
     getQuote: 'Get a quote',
   },
   result: {
-    title: 'Scan result',
+    title: 'Result',
     partial: 'Only part of the box',
     itemCount_one: '{{count}} item',
     itemCount_other: '{{count}} items',

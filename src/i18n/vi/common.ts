@@ -88,7 +88,7 @@ export const common = {
   prohibitedBanner: {
     title_one: 'Có {{count}} món bị cấm gửi đi {{country}}',
     title_other: 'Có {{count}} món bị cấm gửi đi {{country}}',
-    message_one: 'Hãy bỏ món bị cấm ra trước khi đóng thùng.',
-    message_other: 'Hãy bỏ món bị cấm ra trước khi đóng thùng.',
+    message_one: 'Hãy bỏ ra trước khi đóng thùng.',
+    message_other: 'Hãy bỏ ra trước khi đóng thùng.',
   },
 } as const;
