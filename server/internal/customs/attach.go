@@ -34,7 +34,7 @@ type attachContext struct {
 
 // classifyGoods returns how the goods phrase p relates to m.
 func (m *mention) classifyGoods(p phrase, context attachContext) attachment {
-	goods := p.findSense(roleGoods)
+	goods := p.findGoodsSense()
 	if m.head == nil {
 		// In "máy sấy quần áo" the clothes only say what the machine is for.
 		if m.isUnlisted && context.previous.role != roleFiller && context.previous.role != roleLinker {

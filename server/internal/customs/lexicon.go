@@ -165,12 +165,12 @@ func isLoanword(meaning sense) bool {
 
 // addJoinedSpelling adds a phrase as typed without spaces and diacritics, such as "sacduphong".
 func (b *lexiconBuilder) addJoinedSpelling(spaced sense) {
-	var key string
+	var key strings.Builder
 	for _, listed := range spaced.words {
-		key += listed.key
+		key.WriteString(listed.key)
 	}
-	if len(key) >= minJoinedLength {
-		spaced.words = []word{{key: key}}
+	if key.Len() >= minJoinedLength {
+		spaced.words = []word{{key: key.String()}}
 		b.addSense(spaced)
 	}
 }

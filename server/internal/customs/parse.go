@@ -152,8 +152,8 @@ func (p phrase) isEnglishPremodifier(following []phrase) bool {
 		return false
 	}
 	if p.isGoods() {
-		kind := noun.findSense(roleGoods).kind
-		return p.canBe(roleFlavour) && p.isEnglishGoods() && kind.isConsumable() && kind != p.findSense(roleGoods).kind
+		kind := noun.findGoodsSense().kind
+		return p.canBe(roleFlavour) && p.isEnglishGoods() && kind.isConsumable() && kind != p.findGoodsSense().kind
 	}
 	isVietnamese := slices.ContainsFunc(p.words, word.hasDiacritics) && !p.isProperName()
 	return p.role == roleUnknown && len(p.words) <= maxAttributeWordCount && !isVietnamese
@@ -182,7 +182,7 @@ func (l *listParser) addNoun(p phrase, context attachContext) {
 		l.current.addGoods(p)
 	case attachmentHead:
 		modifierKinds := l.current.kinds
-		l.current.head, l.current.kinds = p.findSense(roleGoods), nil
+		l.current.head, l.current.kinds = p.findGoodsSense(), nil
 		l.current.extend(p)
 		l.current.addGoods(p)
 		l.current.addKinds(modifierKinds...)
@@ -233,7 +233,7 @@ func newMention(p phrase) *mention {
 	created := &mention{start: p.words[0].start, isUnlisted: p.role == roleUnlisted, isTitleCase: len(p.words) > 1 && p.words[1].isCapitalized}
 	created.extend(p)
 	if p.isGoods() {
-		created.head = p.findSense(roleGoods)
+		created.head = p.findGoodsSense()
 		created.addGoods(p)
 	}
 	return created

@@ -12,9 +12,9 @@ type phrase struct {
 	role role
 }
 
-// findSense returns the first sense that has the role, or nil.
-func (p phrase) findSense(searched role) *sense {
-	if index := slices.IndexFunc(p.senses, func(s *sense) bool { return s.role == searched }); index >= 0 {
+// findGoodsSense returns the first sense that names goods, or nil.
+func (p phrase) findGoodsSense() *sense {
+	if index := slices.IndexFunc(p.senses, func(s *sense) bool { return s.role == roleGoods }); index >= 0 {
 		return p.senses[index]
 	}
 	return nil
