@@ -44,7 +44,16 @@ function answerEmptyList(apiPath: string): Prepare {
 }
 
 async function openScreen({ openApp }: ScreenContext, url: string, prepare?: Prepare) {
-  return openApp({ session: await signInAs('staff'), url, prepare });
+  return openApp({
+    session: await signInAs('staff'),
+    url,
+    async prepare(page) {
+      // The orders of other areas' captures would otherwise raise banners over this screen.
+      await holdRequests(page, '/events');
+      await holdRequests(page, '/dev/pushes*');
+      await prepare?.(page);
+    },
+  });
 }
 
 /** An order with a long name, a 9-digit price and a linked scan. */

@@ -30,7 +30,7 @@ export function OrderUpdateFields({ order, update }: OrderUpdateFieldsProps) {
             <View
               role="radiogroup"
               aria-label={t('order.nextStatus')}
-              className="flex-row flex-wrap gap-x-1.5"
+              className="flex-row flex-wrap gap-x-1.5 gap-y-1"
             >
               {forwardStatuses.map((status) => (
                 <Chip

@@ -35,7 +35,6 @@ export function RuleScopePicker({ value, onChange }: RuleScopePickerProps) {
           <Chip
             label={getCountryName(value, language)}
             leading={<Flag countryCode={value} size={20} />}
-            icon={ChevronDown}
             isSelected
             onPress={openSheet}
           />

@@ -21,7 +21,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row rounded-full bg-surface-muted px-[3px]"
+      className="flex-row flex-wrap rounded-hero bg-surface-muted px-[3px]"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
               playHaptic('selection');
               onChange(option.value);
             }}
-            className="min-h-11 flex-1 py-[3px] active:opacity-70"
+            className="min-h-11 grow py-[3px] active:opacity-70"
           >
             <View
               className={`grow flex-row items-center justify-center gap-1.5 rounded-full border px-2 py-1 ${isSelected ? 'border-border bg-surface' : 'border-surface-muted bg-surface-muted'}`}

@@ -116,8 +116,8 @@ export const staff: Translation<typeof source> = {
   rules: {
     title: 'Customs rules',
     everywhere: 'All destinations',
-    chooseCountry: 'Choose a destination',
-    search: 'Search items and categories',
+    chooseCountry: 'One country',
+    search: 'Search rules',
     add: 'Add an item rule',
     create: 'Add',
     addShort: 'Add a rule',
