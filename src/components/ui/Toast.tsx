@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -17,6 +17,9 @@ const TONES = {
   notification: { icon: Bell, tileTone: 'primary', durationMs: 6000 },
 } as const;
 const SHADOW = { boxShadow: '0 6px 20px rgba(0, 0, 0, 0.18)' };
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: 12, right: 12, gap: 8, pointerEvents: 'box-none' },
+});
 
 interface Toast {
   message: string;
@@ -26,37 +29,48 @@ interface Toast {
   onPress?: () => void;
 }
 
-const useToastStore = create<{ toast: Toast | null; toastId: number }>(() => ({
-  toast: null,
-  toastId: 0,
-}));
+/** A notification can arrive at any moment, so it never replaces the result of the user's action. */
+const SLOTS = ['result', 'notification'] as const;
 
-/** Shows `toast` at the top of the screen, replacing the current one. */
+type Slot = (typeof SLOTS)[number];
+
+const useToastStore = create<Partial<Record<Slot, Toast & { id: number }>>>(() => ({}));
+let lastToastId = 0;
+
+/** Shows `toast` at the top of the screen, replacing the current one in its slot. */
 export function showToast(toast: Toast): void {
-  useToastStore.setState(({ toastId }) => ({ toast, toastId: toastId + 1 }));
+  const slot: Slot = toast.tone === 'notification' ? 'notification' : 'result';
+  useToastStore.setState({ [slot]: { ...toast, id: ++lastToastId } });
 }
 
-function hideToast(): void {
-  useToastStore.setState({ toast: null });
+function hideToast(slot: Slot): void {
+  useToastStore.setState({ [slot]: undefined });
 }
 
 export function ToastHost() {
-  const { toast, toastId } = useToastStore();
-  return toast && <ToastView key={toastId} {...toast} />;
+  const insets = useSafeAreaInsets();
+  const toasts = useToastStore();
+  return (
+    <View style={[styles.host, { top: insets.top + 8 }]}>
+      {SLOTS.map((slot) => {
+        const toast = toasts[slot];
+        return toast && <ToastView key={toast.id} slot={slot} {...toast} />;
+      })}
+    </View>
+  );
 }
 
-function ToastView({ message, title, tone = 'success', onPress }: Toast) {
-  const insets = useSafeAreaInsets();
+function ToastView({ slot, message, title, tone = 'success', onPress }: Toast & { slot: Slot }) {
   const { icon, tileTone, durationMs } = TONES[tone];
   useAnnouncement(title ? `${title}. ${message}` : message);
 
   useEffect(() => {
-    const timeoutId = setTimeout(hideToast, durationMs);
+    const timeoutId = setTimeout(() => hideToast(slot), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [durationMs]);
+  }, [slot, durationMs]);
 
   function handlePress() {
-    hideToast();
+    hideToast(slot);
     onPress?.();
   }
 
@@ -80,11 +94,7 @@ function ToastView({ message, title, tone = 'success', onPress }: Toast) {
   );
 
   return (
-    <View
-      role="alert"
-      className="absolute inset-x-3"
-      style={{ top: insets.top + 8, pointerEvents: onPress ? 'auto' : 'none' }}
-    >
+    <View role="alert" style={{ pointerEvents: onPress ? 'auto' : 'none' }}>
       <Appear effect="drop">
         {onPress ? (
           <Pressable role="button" onPress={handlePress} className="active:opacity-80">
