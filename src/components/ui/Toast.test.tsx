@@ -29,3 +29,13 @@ test('a result replaces the previous result', () => {
 
   expect(screen.queryByText('Đã lưu')).not.toBeOnTheScreen();
 });
+
+test('a toast does not outlive its host', () => {
+  renderHost();
+  act(() => showToast({ message: 'Đã lưu' }));
+
+  screen.unmount();
+  renderHost();
+
+  expect(screen.queryByText('Đã lưu')).not.toBeOnTheScreen();
+});

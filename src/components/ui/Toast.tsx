@@ -50,6 +50,8 @@ function hideToast(slot: Slot): void {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const toasts = useToastStore();
+  // A toast's timer ends with its view, so a later host would show it again.
+  useEffect(() => () => SLOTS.forEach(hideToast), []);
   return (
     <View style={[styles.host, { top: insets.top + 8 }]}>
       {SLOTS.map((slot) => {
