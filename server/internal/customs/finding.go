@@ -24,7 +24,7 @@ type Finding struct {
 	HSCode        string    `json:"hs_code,omitzero"`
 }
 
-// Localize returns the finding with its note in language.
+// Localize returns the finding with its note and authority in language.
 func (f Finding) Localize(language api.Language) api.CheckedItem {
 	return api.CheckedItem{
 		Name:          f.Name,
@@ -32,7 +32,7 @@ func (f Finding) Localize(language api.Language) api.CheckedItem {
 		Category:      f.Category,
 		Verdict:       f.Verdict,
 		Note:          locale.Text{Vi: f.NoteVi, En: f.NoteEn}.In(language),
-		Authority:     f.Authority,
+		Authority:     localizeAuthority(f.Authority, language),
 		SourceURL:     f.SourceURL,
 		RuleUpdatedAt: f.RuleUpdatedAt,
 		Quantity:      f.Quantity,
