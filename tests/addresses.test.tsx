@@ -7,7 +7,7 @@ import { queryClient } from '@/features/query/queryClient';
 
 import { callAs, createAccount, createOrder, RECEIVER_ADDRESS } from './support/api';
 import { launchApp } from './support/app';
-import { setAirplaneMode } from './support/device';
+import { setAirplaneMode, stallNetwork } from './support/device';
 import { pressButton, swipeToDelete, typeText } from './support/interactions';
 
 const CITY = 'Thành phố hoặc mã bưu chính';
@@ -81,6 +81,20 @@ describe('the address form', () => {
     await app.waitForPathname('/addresses/new');
     await pressButton('Bỏ thay đổi');
     await app.waitForPathname('/addresses');
+  });
+
+  test('going back during a slow save asks first', async () => {
+    await launchApp({ session, url: '/addresses' });
+    await pressButton('Thêm địa chỉ');
+    await setStringAsync(PASTED_MESSAGE);
+    await pressButton('Dán địa chỉ');
+    await screen.findByDisplayValue('Kevin Pham');
+    stallNetwork();
+    await pressButton('Lưu địa chỉ');
+    await screen.findByRole('button', { name: 'Lưu địa chỉ', busy: true });
+    await pressButton('Quay lại');
+
+    expect(await screen.findByText('Bỏ các thay đổi?')).toBeOnTheScreen();
   });
 });
 

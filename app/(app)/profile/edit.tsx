@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfileFields } from '@/components/profile/ProfileFields';
 import { Banner } from '@/components/ui/Banner';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FormGuard } from '@/components/ui/FormGuard';
 import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
 import { SubmitButton } from '@/components/ui/SubmitButton';
@@ -16,9 +16,8 @@ export default function EditProfileScreen() {
   const apiForm = useProfileForm(useCurrentUser(), () => {
     playHaptic('success');
     showToast({ message: t('edit.saved') });
-    router.dismissTo('/profile');
   });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = apiForm.form.formState;
+  const { isDirty, isSubmitSuccessful } = apiForm.form.formState;
 
   return (
     <Screen
@@ -28,7 +27,11 @@ export default function EditProfileScreen() {
     >
       <ProfileFields form={apiForm.form} />
       <Banner message={t('edit.note')} />
-      <DiscardGuard isActive={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <FormGuard
+        isDirty={isDirty}
+        isSaved={isSubmitSuccessful}
+        onSaved={() => router.dismissTo('/profile')}
+      />
     </Screen>
   );
 }

@@ -1,13 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CodeInput } from '@/api/generated';
 import { CodeForm } from '@/components/auth/CodeForm';
 import { EmailField } from '@/components/auth/CredentialFields';
 import { Card } from '@/components/ui/Card';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FormGuard } from '@/components/ui/FormGuard';
 import { playHaptic } from '@/components/ui/haptics';
 import { IntroHero } from '@/components/ui/IntroHero';
 import { Screen } from '@/components/ui/Screen';
@@ -43,11 +43,6 @@ export default function ChangeEmailScreen() {
     setStep('saved');
   }
 
-  // In an effect, so that the discard guard is inactive before the screen closes.
-  useEffect(() => {
-    if (step === 'saved') router.dismissTo('/profile');
-  }, [step]);
-
   return (
     <Screen
       title={t('email.title')}
@@ -72,7 +67,11 @@ export default function ChangeEmailScreen() {
       >
         <CodeForm email={newEmail} codeRequest={codeRequest} onSubmit={submitCode} />
       </Sheet>
-      <DiscardGuard isActive={form.formState.isDirty && step !== 'saved'} />
+      <FormGuard
+        isDirty={form.formState.isDirty}
+        isSaved={step === 'saved'}
+        onSaved={() => router.dismissTo('/profile')}
+      />
     </Screen>
   );
 }

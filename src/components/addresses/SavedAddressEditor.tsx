@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AddressInput, SavedAddress } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FormGuard } from '@/components/ui/FormGuard';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { playHaptic } from '@/components/ui/haptics';
 import { Screen } from '@/components/ui/Screen';
@@ -35,10 +35,9 @@ export function SavedAddressEditor({ title, savedAddress, onSave }: SavedAddress
       await onSave(input);
       playHaptic('success');
       showToast({ message: t('editor.saved') });
-      router.dismissTo('/addresses');
     },
   });
-  const { form, isSubmitting } = apiForm;
+  const { form } = apiForm;
   const { isDirty, isSubmitSuccessful } = form.formState;
   const address = bindAddress(form);
 
@@ -66,7 +65,11 @@ export function SavedAddressEditor({ title, savedAddress, onSave }: SavedAddress
           returnKeyType="done"
         />
       </Card>
-      <DiscardGuard isActive={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <FormGuard
+        isDirty={isDirty}
+        isSaved={isSubmitSuccessful}
+        onSaved={() => router.dismissTo('/addresses')}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PasswordInput, User } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FormGuard } from '@/components/ui/FormGuard';
 import { playHaptic } from '@/components/ui/haptics';
 import { IntroHero } from '@/components/ui/IntroHero';
 import { Screen } from '@/components/ui/Screen';
@@ -20,11 +20,19 @@ interface PasswordEditorProps {
   message: string;
   user: User;
   onSave: (input: PasswordInput) => Promise<void>;
+  onSaved?: () => void;
   onSkip?: () => void;
 }
 
 /** The screen that sets or changes the password. */
-export function PasswordEditor({ title, message, user, onSave, onSkip }: PasswordEditorProps) {
+export function PasswordEditor({
+  title,
+  message,
+  user,
+  onSave,
+  onSaved,
+  onSkip,
+}: PasswordEditorProps) {
   const { t } = useTranslation('auth');
   const apiForm = useApiForm({
     schema: passwordFormSchema,
@@ -35,7 +43,7 @@ export function PasswordEditor({ title, message, user, onSave, onSkip }: Passwor
       showToast({ message: t('newPassword.saved') });
     },
   });
-  const { form, submit, isSubmitting } = apiForm;
+  const { form, submit } = apiForm;
   const { errors, dirtyFields, isDirty, isSubmitSuccessful } = form.formState;
   // The exemption after a code sign-in can expire while the screen is open.
   const needsCurrentPassword =
@@ -76,7 +84,7 @@ export function PasswordEditor({ title, message, user, onSave, onSkip }: Passwor
           onSubmitEditing={submit}
         />
       </Card>
-      <DiscardGuard isActive={isDirty && !isSubmitting && !isSubmitSuccessful} />
+      <FormGuard isDirty={isDirty} isSaved={isSubmitSuccessful} onSaved={onSaved} />
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { DiscardGuard } from '@/components/ui/DiscardGuard';
+import { FormGuard } from '@/components/ui/FormGuard';
 import { playHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -25,14 +25,13 @@ interface EditorScreenProps<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
-/** Confirms a save or a deletion, and returns to the previous screen. */
-export function closeEditor(message: string): void {
+/** Confirms a save or a deletion. */
+export function showEditorSuccess(message: string): void {
   playHaptic('success');
   showToast({ tone: 'success', message });
-  router.back();
 }
 
-/** The frame of a record's form: Save, Delete with its confirmation, and the discard guard. */
+/** The frame of a record's form: Save, and Delete with its confirmation. Either one closes it. */
 export function EditorScreen<Input extends FieldValues, Output>({
   editor,
   saveLabel,
@@ -44,8 +43,7 @@ export function EditorScreen<Input extends FieldValues, Output>({
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const removal = useMutation({ mutationFn: deletion?.onConfirm });
-  const { isDirty, isSubmitting, isSubmitSuccessful } = editor.form.formState;
-  const isClosing = isSubmitting || isSubmitSuccessful || removal.isPending || removal.isSuccess;
+  const { isDirty, isSubmitSuccessful } = editor.form.formState;
 
   function openSheet() {
     removal.reset();
@@ -81,7 +79,11 @@ export function EditorScreen<Input extends FieldValues, Output>({
           error={removal.error}
         />
       )}
-      <DiscardGuard isActive={isDirty && !isClosing} />
+      <FormGuard
+        isDirty={isDirty}
+        isSaved={isSubmitSuccessful || removal.isSuccess}
+        onSaved={router.back}
+      />
     </Screen>
   );
 }

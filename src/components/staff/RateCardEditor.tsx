@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RateCard } from '@/api/generated';
+import { AmountField } from '@/components/ui/AmountField';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -11,7 +12,7 @@ import { useApiForm } from '@/features/forms/useApiForm';
 import { type RateCardKey, removeRateCard, storeRateCard } from '@/features/staff/rateCards';
 import { useLanguage } from '@/i18n/useLanguage';
 
-import { closeEditor, EditorScreen } from './EditorScreen';
+import { EditorScreen, showEditorSuccess } from './EditorScreen';
 import { LastEdit } from './LastEdit';
 import { PricePreview } from './PricePreview';
 
@@ -31,7 +32,7 @@ export function RateCardEditor({ cardKey, card }: RateCardEditorProps) {
     defaultValues: toRateCardValues(card, language),
     async onSubmit(input) {
       await storeRateCard(cardKey, input);
-      closeEditor(t('rates.saved'));
+      showEditorSuccess(t('rates.saved'));
     },
   });
   const { control, setFocus } = editor.form;
@@ -42,7 +43,7 @@ export function RateCardEditor({ cardKey, card }: RateCardEditorProps) {
     message: t('rates.deleteMessage', { mode, country }),
     async onConfirm() {
       await removeRateCard(cardKey);
-      closeEditor(t('rates.deleted'));
+      showEditorSuccess(t('rates.deleted'));
     },
   };
 
@@ -56,7 +57,7 @@ export function RateCardEditor({ cardKey, card }: RateCardEditorProps) {
       submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
       onSubmitEditing: () => nextName && setFocus(nextName),
     }) as const;
-  const amountProps = { suffix: '₫', errorMessages: { invalid_number: t('invalidAmount') } };
+  const amountErrorMessages = { invalid_number: t('invalidAmount') };
   const dayProps = {
     className: 'flex-1',
     suffix: t('rates.days'),
@@ -73,14 +74,14 @@ export function RateCardEditor({ cardKey, card }: RateCardEditorProps) {
     >
       <PricePreview control={control} />
       <Card className="gap-3">
-        <FormTextField
+        <AmountField
           {...bindField('base_vnd', 'per_kg_vnd')}
-          {...amountProps}
+          errorMessages={amountErrorMessages}
           label={t('rates.base')}
         />
-        <FormTextField
+        <AmountField
           {...bindField('per_kg_vnd', 'min_kg')}
-          {...amountProps}
+          errorMessages={amountErrorMessages}
           label={t('rates.perKgLabel')}
         />
         <FormTextField

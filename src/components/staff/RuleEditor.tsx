@@ -20,7 +20,7 @@ import { useApiForm } from '@/features/forms/useApiForm';
 import { removeItemRule, storeRule } from '@/features/staff/customsRules';
 import { useLanguage } from '@/i18n/useLanguage';
 
-import { closeEditor, EditorScreen } from './EditorScreen';
+import { EditorScreen, showEditorSuccess } from './EditorScreen';
 import { LastEdit } from './LastEdit';
 
 export function RuleEditor({ scope, subject, rule }: RuleEntry & { scope: string }) {
@@ -31,7 +31,7 @@ export function RuleEditor({ scope, subject, rule }: RuleEntry & { scope: string
     defaultValues: toRuleValues(rule),
     async onSubmit(input) {
       await storeRule(scope, subject, input);
-      closeEditor(t('rules.saved'));
+      showEditorSuccess(t('rules.saved'));
     },
   });
   const { control, setFocus } = editor.form;
@@ -43,7 +43,7 @@ export function RuleEditor({ scope, subject, rule }: RuleEntry & { scope: string
     message: t('rules.deleteMessage', { name: subject.name }),
     async onConfirm() {
       await removeItemRule(scope, itemKind);
-      closeEditor(t('rules.deleted'));
+      showEditorSuccess(t('rules.deleted'));
     },
   });
 

@@ -4,7 +4,7 @@ import { translateFieldError } from '@/i18n/translateError';
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'error' | 'ref' | 'onBlur'
 > {

@@ -18,6 +18,8 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style' | '
   isCentered?: boolean;
   /** Shows a counter. Unlike `maxLength`, it does not truncate pasted text. */
   characterLimit?: number;
+  /** Returns the text that stands for `value` while the field is not focused. */
+  formatBlurredValue?: (value: string) => string;
 }
 
 export function TextField({
@@ -31,6 +33,8 @@ export function TextField({
   suffix,
   isCentered = false,
   characterLimit,
+  formatBlurredValue,
+  value,
   secureTextEntry = false,
   onFocus,
   onBlur,
@@ -58,6 +62,7 @@ export function TextField({
         )}
         <Input
           aria-label={label}
+          value={value && formatBlurredValue && !isFocused ? formatBlurredValue(value) : value}
           accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isRevealed}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
@@ -88,7 +93,7 @@ export function TextField({
         )}
       </FieldBox>
       {characterLimit !== undefined && (
-        <CharacterCounter text={inputProps.value ?? ''} limit={characterLimit} />
+        <CharacterCounter text={value ?? ''} limit={characterLimit} />
       )}
     </Field>
   );
