@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import type { CheckedItem } from '@/api/generated';
 import { Appear } from '@/components/ui/Appear';
+import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -132,11 +133,9 @@ function LineCard({ form, index, onRemove }: LineCardProps) {
           inputMode="numeric"
           className="flex-1"
         />
-        <FormTextField
+        <AmountField
           {...getFieldProps('unit_value_vnd')}
           label={t('declaration.unitValue')}
-          suffix="₫"
-          inputMode="numeric"
           className="flex-[2]"
         />
       </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Order } from '@/api/generated';
+import { AmountField } from '@/components/ui/AmountField';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -94,15 +95,13 @@ function PriceField({ order, update: { form } }: OrderUpdateFieldsProps) {
   }
 
   return (
-    <FormTextField
+    <AmountField
       control={form.control}
       name="confirmed_vnd"
       label={t('order.price.label')}
       placeholder={t('example', { value: formatNumber(order.estimated_vnd, language) })}
       hint={describeDifference()}
       errorMessages={{ invalid_number: t('invalidAmount') }}
-      suffix="₫"
-      keyboardType="number-pad"
       autoComplete="off"
       returnKeyType="done"
     />

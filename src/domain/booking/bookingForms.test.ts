@@ -46,13 +46,13 @@ describe('quoteFormSchema', () => {
 });
 
 describe('goodsFormSchema', () => {
-  test.each(['vi', 'en'] as const)('reads back a declaration prefilled in %s', (language) => {
+  test('reads back a prefilled declaration', () => {
     const line = { description: 'Tea', quantity: 1000, unit_value_vnd: 850_000, hs_code: '0902' };
     const expected = {
       goods_description: 'Trà',
       declaration: { purpose: 'sale' as const, lines: [line] },
     };
-    expect(goodsFormSchema.parse(toGoodsValues(expected, language))).toEqual(expected);
+    expect(goodsFormSchema.parse(toGoodsValues(expected))).toEqual(expected);
   });
 
   test('ignores the lines of a declaration that is switched off', () => {

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import type { CheckedItem, Language, Order } from '@/api/generated';
+import type { CheckedItem, Order } from '@/api/generated';
 import { zDeclarationPurpose } from '@/api/generated/zod.gen';
 import { sortByStrictness } from '@/domain/customs/verdicts';
-import { formatNumber } from '@/domain/format/formatNumber';
 import { calculateLineValue } from '@/domain/orders/declaration';
 import { createNumberSchema, parseDecimal, parseVnd } from '@/domain/parseNumber';
 import { cleanText, foldAccents } from '@/domain/text';
@@ -55,10 +54,10 @@ export const EMPTY_DECLARATION_LINE: DeclarationLineValues = {
   hs_code: '',
 };
 
-export function toGoodsValues(
-  { goods_description, declaration }: Pick<Order, 'goods_description' | 'declaration'>,
-  language: Language,
-): GoodsValues {
+export function toGoodsValues({
+  goods_description,
+  declaration,
+}: Pick<Order, 'goods_description' | 'declaration'>): GoodsValues {
   return {
     goods_description,
     hasDeclaration: declaration !== undefined,
@@ -67,7 +66,7 @@ export function toGoodsValues(
       lines: (declaration?.lines ?? []).map((line) => ({
         description: line.description,
         quantity: String(line.quantity),
-        unit_value_vnd: formatNumber(line.unit_value_vnd, language),
+        unit_value_vnd: String(line.unit_value_vnd),
         hs_code: line.hs_code ?? '',
       })),
     },

@@ -9,7 +9,7 @@ import {
 const order = buildOrder({ confirmed_vnd: 900_000, carrier: 'DHL', tracking_number: 'JD01' });
 
 function buildUpdate(edits: Partial<OrderUpdateValues>) {
-  const values = orderUpdateFormSchema.parse({ ...toOrderUpdateValues(order, 'vi'), ...edits });
+  const values = orderUpdateFormSchema.parse({ ...toOrderUpdateValues(order), ...edits });
   return toOrderUpdate(values, order);
 }
 

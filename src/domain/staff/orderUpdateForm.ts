@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import type { Language, Order, OrderUpdate } from '@/api/generated';
-import { formatNumber } from '@/domain/format/formatNumber';
+import type { Order, OrderUpdate } from '@/api/generated';
 import { createNumberSchema, parseVnd } from '@/domain/parseNumber';
 import { cleanText } from '@/domain/text';
 
@@ -20,9 +19,9 @@ export const cancellationFormSchema = z.object({ note: z.string().trim().min(1) 
 export type OrderUpdateValues = z.input<typeof orderUpdateFormSchema>;
 type ParsedOrderUpdate = z.output<typeof orderUpdateFormSchema>;
 
-export function toOrderUpdateValues(order: Order, language: Language): OrderUpdateValues {
+export function toOrderUpdateValues(order: Order): OrderUpdateValues {
   return {
-    confirmed_vnd: order.confirmed_vnd ? formatNumber(order.confirmed_vnd, language) : '',
+    confirmed_vnd: order.confirmed_vnd ? String(order.confirmed_vnd) : '',
     note: '',
     carrier: order.carrier ?? '',
     tracking_number: order.tracking_number ?? '',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Language, RateCard } from '@/api/generated';
-import { formatDecimalInput, formatNumber } from '@/domain/format/formatNumber';
+import { formatDecimalInput } from '@/domain/format/formatNumber';
 import { createNumberSchema, parseDecimal, parseVnd, parseWeightKg } from '@/domain/parseNumber';
 
 export interface DestinationRates {
@@ -27,8 +27,8 @@ export type RateCardValues = z.input<typeof rateCardFormSchema>;
 export function toRateCardValues(card: RateCard | undefined, language: Language): RateCardValues {
   if (!card) return { base_vnd: '', per_kg_vnd: '', min_kg: '', transit_min: '', transit_max: '' };
   return {
-    base_vnd: formatNumber(card.base_vnd, language),
-    per_kg_vnd: formatNumber(card.per_kg_vnd, language),
+    base_vnd: String(card.base_vnd),
+    per_kg_vnd: String(card.per_kg_vnd),
     min_kg: formatDecimalInput(card.min_kg, language),
     transit_min: String(card.transit_min),
     transit_max: String(card.transit_max),

@@ -15,7 +15,6 @@ import { EMPTY_PARCEL_VALUES } from '@/domain/booking/parcelForm';
 import { ORIGIN_COUNTRY_CODE } from '@/domain/country';
 import { createUserStore } from '@/features/session/createUserStore';
 import { useSession } from '@/features/session/session';
-import { getLanguage } from '@/i18n';
 
 const stateSchema = z.object({
   draft: bookingDraftSchema.optional(),
@@ -47,7 +46,7 @@ export function createDraft(prefill: Partial<BookingDraft> = {}): BookingDraft {
     },
     saveAddress: true,
     parcel: EMPTY_PARCEL_VALUES,
-    goods: toGoodsValues({ goods_description: '' }, getLanguage()),
+    goods: toGoodsValues({ goods_description: '' }),
     ...prefill,
   };
 }

@@ -29,7 +29,7 @@ function copyOrder(order: Order): Partial<BookingDraft> {
     saveAddress: order.receiver_address_id !== undefined,
     parcel: toParcelValues(order, getLanguage()),
     mode: order.mode,
-    goods: toGoodsValues(order, getLanguage()),
+    goods: toGoodsValues(order),
   };
 }
 
@@ -51,7 +51,7 @@ export function bookQuote(
     quote,
     mode,
     scanId: goods.scanId,
-    goods: toGoodsValues({ goods_description: goods.goodsDescription ?? '' }, getLanguage()),
+    goods: toGoodsValues({ goods_description: goods.goodsDescription ?? '' }),
   });
 }
 

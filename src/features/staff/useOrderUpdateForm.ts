@@ -7,7 +7,6 @@ import {
   toOrderUpdateValues,
 } from '@/domain/staff/orderUpdateForm';
 import { useApiForm } from '@/features/forms/useApiForm';
-import { useLanguage } from '@/i18n/useLanguage';
 
 import { updateOrder } from './staffOrders';
 
@@ -15,19 +14,18 @@ export type OrderUpdateForm = ReturnType<typeof useOrderUpdateForm>;
 
 /** The fields follow live updates of `order`, except those that the consultant has edited. */
 export function useOrderUpdateForm(order: Order, onSaved: (order: Order) => void) {
-  const language = useLanguage();
   const [selectedStatus, selectStatus] = useState<OrderStatus>();
   const submittedStatus = useRef<OrderStatus>(undefined);
   const isPriceEditable = order.status !== 'cancelled';
 
   const { form, submit, isSubmitting, formErrorCode } = useApiForm({
     schema: orderUpdateFormSchema,
-    defaultValues: toOrderUpdateValues(order, language),
+    defaultValues: toOrderUpdateValues(order),
     async onSubmit(values) {
       const update = { ...toOrderUpdate(values, order), status: submittedStatus.current };
       if (!isPriceEditable) delete update.confirmed_vnd;
       const updatedOrder = await updateOrder(order.id, update);
-      form.reset(toOrderUpdateValues(updatedOrder, language));
+      form.reset(toOrderUpdateValues(updatedOrder));
       selectStatus(undefined);
       onSaved(updatedOrder);
     },
@@ -35,8 +33,8 @@ export function useOrderUpdateForm(order: Order, onSaved: (order: Order) => void
   const { reset } = form;
 
   useEffect(() => {
-    reset(toOrderUpdateValues(order, language), { keepDirtyValues: true, keepErrors: true });
-  }, [reset, order, language]);
+    reset(toOrderUpdateValues(order), { keepDirtyValues: true, keepErrors: true });
+  }, [reset, order]);
 
   const forwardStatuses: OrderStatus[] =
     order.staff_details?.next_statuses.filter((status) => status !== 'cancelled') ?? [];
