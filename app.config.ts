@@ -41,7 +41,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'vi' },
+    infoPlist: { CFBundleDevelopmentRegion: 'vi', LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
     package: APPLICATION_ID,

@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
 import type { CameraPermission, CameraService, Photo, ViewfinderProps } from '@/device/services';
@@ -7,7 +7,8 @@ import type { CameraPermission, CameraService, Photo, ViewfinderProps } from '@/
 export function createFakeCamera(samplePhoto: Photo) {
   let permission: CameraPermission = 'undetermined';
 
-  function Viewfinder({ ref }: ViewfinderProps) {
+  function Viewfinder({ ref, isActive, onRunningChange }: ViewfinderProps) {
+    useEffect(() => onRunningChange(isActive), [isActive, onRunningChange]);
     useImperativeHandle(ref, () => ({ capturePhoto: async () => samplePhoto }));
     return <Image source={{ uri: samplePhoto.uri }} style={StyleSheet.absoluteFill} />;
   }

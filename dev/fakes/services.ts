@@ -39,6 +39,7 @@ export function createFakeServices({ samplePhoto, readImage }: FakeServicesOptio
     async shareText(text: string) {
       system.sharedTexts.push(text);
     },
+    async deleteTemporaryFiles() {},
   };
 
   const documents = {

@@ -7,7 +7,6 @@ export interface Photo {
   height: number;
 }
 
-/** Only the system settings can change `denied`. */
 export type CameraPermission = 'granted' | 'undetermined' | 'denied';
 
 export interface ViewfinderHandle {
@@ -18,6 +17,9 @@ export interface ViewfinderProps {
   ref: Ref<ViewfinderHandle>;
   isActive: boolean;
   isTorchOn: boolean;
+  /** `capturePhoto` may be called only while the session runs. */
+  onRunningChange(isRunning: boolean): void;
+  /** Also reports an interruption, such as another app taking the camera. */
   onError(error: Error): void;
 }
 
@@ -61,8 +63,11 @@ export type PushListener = (message: PushMessage) => void;
 type Unsubscribe = () => void;
 
 export interface PushService {
-  /** Asks for permission. Resolves with null on denial, or when the build cannot receive pushes. */
-  register(): Promise<PushToken | null>;
+  /**
+   * Asks for permission. Resolves with null on denial, or when the build cannot receive pushes.
+   * Android's settings list the notifications under `channelName`.
+   */
+  register(channelName: string): Promise<PushToken | null>;
   /** Invalidates this device's token and removes the notifications already delivered. */
   unregister(): Promise<void>;
   /** Reports pushes that arrive in the foreground, for which the system shows no banner. */
@@ -82,6 +87,8 @@ export interface SystemService {
   openUrl(url: string): Promise<boolean>;
   openSettings(): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Deletes the photos and documents that the other services left on the device. */
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 export interface HtmlDocument {

@@ -5,7 +5,7 @@ import { useServices } from './services';
 
 /** The camera permission, read again when the user returns from the system settings. */
 export function useCameraPermission() {
-  const { camera } = useServices();
+  const { camera, system } = useServices();
   const [permission, setPermission] = useState(camera.getPermission);
 
   useEffect(() => {
@@ -19,5 +19,12 @@ export function useCameraPermission() {
     setPermission(await camera.requestPermission());
   }, [camera]);
 
-  return { permission, requestPermission };
+  /** Asks first, because Android also reports `denied` after a prompt that was only dismissed. */
+  async function recoverPermission(): Promise<void> {
+    const nextPermission = await camera.requestPermission();
+    setPermission(nextPermission);
+    if (nextPermission === 'denied') await system.openSettings();
+  }
+
+  return { permission, requestPermission, recoverPermission };
 }

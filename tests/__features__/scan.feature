@@ -31,6 +31,18 @@ Feature: Scan cargo
     And I press "Chọn ảnh"
     Then the item "Sạc dự phòng" is "Bị cấm"
 
+  Scenario: A dismissed camera prompt is shown again
+    Given I dismissed the camera prompt, and will allow the next one
+    When I open "/scan"
+    And I press "Mở Cài đặt"
+    Then the button "Chụp ảnh" is enabled
+
+  Scenario: The shutter waits for the camera
+    Given the camera is slow to start
+    When I open "/scan?destination=JP"
+    And I press "Chụp ảnh"
+    Then the button "Chụp" is disabled
+
   Scenario: A failed capture can be repeated
     Given the first capture will fail
     When I open "/scan?destination=JP"

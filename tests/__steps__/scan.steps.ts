@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { renderRouter } from 'expo-router/testing-library';
 import type { StepDefinitions } from 'jest-cucumber';
-import { useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 
 import { listScans } from '@/api/generated';
 import type { ViewfinderProps } from '@/device/services';
@@ -26,12 +26,28 @@ const scanSteps: StepDefinitions = ({ given, when, then }) => {
     scenario.services.camera.setPermission('denied');
   });
 
+  given('I dismissed the camera prompt, and will allow the next one', () => {
+    const { camera } = scenario.services;
+    camera.setPermission('denied');
+    camera.requestPermission = async () => 'granted';
+  });
+
+  given('the camera is slow to start', () => {
+    scenario.services.camera.Viewfinder = function Viewfinder() {
+      return null;
+    };
+  });
+
   given('the first capture will fail', () => {
     const capturePhoto = jest
       .fn()
       .mockRejectedValueOnce(new Error('camera is in use'))
       .mockResolvedValue(scenario.services.photos.gallerySelection[0]);
-    scenario.services.camera.Viewfinder = function Viewfinder({ ref }: ViewfinderProps) {
+    scenario.services.camera.Viewfinder = function Viewfinder({
+      ref,
+      onRunningChange,
+    }: ViewfinderProps) {
+      useEffect(() => onRunningChange(true), [onRunningChange]);
       useImperativeHandle(ref, () => ({ capturePhoto }));
       return null;
     };

@@ -30,7 +30,8 @@ export default function ScanCargoScreen() {
   const params = paramsSchema.parse(useLocalSearchParams());
   const destinations = useDestinations();
   const destination = useScanDestination(params.destination);
-  const isCameraDenied = useCameraPermission().permission === 'denied';
+  const { permission, recoverPermission } = useCameraPermission();
+  const isCameraDenied = permission === 'denied';
   const [mode, setMode] = useState<'photo' | 'names'>('photo');
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
@@ -52,6 +53,7 @@ export default function ScanCargoScreen() {
           <PhotoActions
             destinationCode={destination.code}
             isCameraDenied={isCameraDenied}
+            onRecoverPermission={recoverPermission}
             validateDestination={validateBeforePhoto}
           />
         ) : (

@@ -1,12 +1,13 @@
 import { type Ref, useState } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 
 import { Field, FieldBox, type FieldProps } from '@/components/ui/Field';
 import { Input } from '@/components/ui/Input';
 import { Text } from '@/components/ui/Text';
 import { CODE_LENGTH, parseCodeInput } from '@/domain/account/accountForms';
 
-// iOS sends no touches to a view whose opacity is 0.01 or less.
+// iOS sends no touches to a view whose opacity is 0.01 or less. The opacity also hides the caret:
+// `caretHidden` would remove Paste from Android's long-press menu.
 const HIDDEN_INPUT_STYLE = { color: 'transparent', opacity: 0.02 };
 
 interface CodeFieldProps extends FieldProps {
@@ -47,9 +48,8 @@ export function CodeField({ ref, value, onChange, ...fieldProps }: CodeFieldProp
           onBlur={() => setIsFocused(false)}
           selection={{ start: value.length, end: value.length }}
           autoFocus
-          caretHidden
           keyboardType="number-pad"
-          autoComplete="one-time-code"
+          autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
           style={[StyleSheet.absoluteFill, HIDDEN_INPUT_STYLE]}
         />
       </View>

@@ -24,7 +24,7 @@ export function ReviewHero({ sender, receiver, option }: ReviewHeroProps) {
         <Text variant="caption" color="heroTextMuted">
           {t('review.estimate')}
         </Text>
-        <Text variant="title" color="onFill" maxFontSizeMultiplier={1.3}>
+        <Text variant="title" color="onFill" maxFontScale={1.3}>
           {formatVnd(option.price_vnd, language)}
         </Text>
       </View>

@@ -12,7 +12,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { type Photo, useServices } from '@/device/services';
+import type { Photo } from '@/device/services';
 import { useCameraPermission } from '@/device/useCameraPermission';
 import { useGalleryPicker } from '@/features/photo/useGalleryPicker';
 
@@ -41,8 +41,7 @@ export function CameraCapture({ isOpen, ...props }: CameraCaptureProps) {
 function CameraContent({ onClose, onCapture }: Omit<CameraCaptureProps, 'isOpen'>) {
   const { t } = useTranslation(['scan', 'common']);
   const insets = useSafeAreaInsets();
-  const { system } = useServices();
-  const { permission, requestPermission } = useCameraPermission();
+  const { permission, requestPermission, recoverPermission } = useCameraPermission();
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const gallery = useGalleryPicker(submitPhoto);
 
@@ -64,7 +63,7 @@ function CameraContent({ onClose, onCapture }: Omit<CameraCaptureProps, 'isOpen'
       onPress: () => setHasCameraFailed(false),
     },
     undetermined: { label: t('camera.allow'), icon: Camera, onPress: requestPermission },
-    denied: { label: t('camera.openSettings'), icon: Settings, onPress: system.openSettings },
+    denied: { label: t('camera.openSettings'), icon: Settings, onPress: recoverPermission },
   }[permission];
 
   return (
@@ -78,7 +77,7 @@ function CameraContent({ onClose, onCapture }: Omit<CameraCaptureProps, 'isOpen'
             onPress={onClose}
           />
         </View>
-        <Text weight="medium" color="onFill" maxFontSizeMultiplier={1.3} className="flex-1">
+        <Text weight="medium" color="onFill" maxFontScale={1.3} className="flex-1">
           {t(isLive ? 'camera.hint' : 'camera.title')}
         </Text>
       </View>
@@ -89,6 +88,7 @@ function CameraContent({ onClose, onCapture }: Omit<CameraCaptureProps, 'isOpen'
       )}
       {isLive ? (
         <CameraView
+          isGalleryPending={gallery.isPending}
           onCapture={submitPhoto}
           onOpenGallery={gallery.openGallery}
           onError={() => setHasCameraFailed(true)}

@@ -14,6 +14,7 @@ import { usePalette } from '@/theme/usePalette';
 import { FramingGuide } from './FramingGuide';
 
 interface CameraViewProps {
+  isGalleryPending: boolean;
   onCapture: (photo: Photo) => void;
   onOpenGallery: () => void;
   onError: () => void;
@@ -31,7 +32,12 @@ function useIsInForeground(): boolean {
 }
 
 /** The viewfinder with its controls. Mount it only while the camera permission is granted. */
-export function CameraView({ onCapture, onOpenGallery, onError }: CameraViewProps) {
+export function CameraView({
+  isGalleryPending,
+  onCapture,
+  onOpenGallery,
+  onError,
+}: CameraViewProps) {
   const { t } = useTranslation('scan');
   const palette = usePalette();
   const { camera } = useServices();
@@ -39,6 +45,8 @@ export function CameraView({ onCapture, onOpenGallery, onError }: CameraViewProp
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
+  const [isRunning, setIsRunning] = useState(false);
+  const isBusy = isCapturing || isGalleryPending;
 
   async function capturePhoto() {
     playHaptic('impact');
@@ -62,10 +70,11 @@ export function CameraView({ onCapture, onOpenGallery, onError }: CameraViewProp
           ref={viewfinderRef}
           isActive={isInForeground}
           isTorchOn={isTorchOn}
+          onRunningChange={setIsRunning}
           onError={onError}
         />
         <FramingGuide inset={20} cornerSize={44} />
-        {isCapturing && <View className="absolute inset-0 bg-black/50" />}
+        {isBusy && <View className="absolute inset-0 bg-black/50" />}
       </View>
       <Appear>
         <View className="flex-row items-center justify-evenly py-5">
@@ -74,20 +83,20 @@ export function CameraView({ onCapture, onOpenGallery, onError }: CameraViewProp
               variant="overlay"
               icon={Images}
               label={t('camera.gallery')}
-              isDisabled={isCapturing}
+              isDisabled={isBusy}
               onPress={onOpenGallery}
             />
           </View>
           <Pressable
             role="button"
             aria-label={t('camera.shutter')}
-            aria-busy={isCapturing}
-            disabled={isCapturing}
+            aria-busy={isBusy}
+            disabled={isBusy || !isRunning}
             onPress={capturePhoto}
             className="h-[76px] w-[76px] rounded-full border-4 border-on-fill p-1 active:opacity-60"
           >
             <View className="flex-1 items-center justify-center rounded-full bg-on-fill">
-              {isCapturing && <ActivityIndicator aria-hidden color={palette.heroStart} />}
+              {isBusy && <ActivityIndicator aria-hidden color={palette.heroStart} />}
             </View>
           </Pressable>
           <View className="rounded-full bg-white/30">

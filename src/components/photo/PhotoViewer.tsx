@@ -94,6 +94,7 @@ function ZoomableImage({ source, label }: { source: ImageSource | undefined; lab
             source={source}
             contentFit="contain"
             allowDownscaling={false}
+            accessible
             accessibilityLabel={label}
             className="flex-1"
           />

@@ -14,7 +14,7 @@ export function DestinationBadge({ countryCode }: { countryCode: string }) {
         variant="caption"
         weight="semibold"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontScale={1.3}
         className="shrink"
       >
         {getCountryName(countryCode, language)}

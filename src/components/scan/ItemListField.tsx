@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { categoryIcons } from '@/components/customs/categoryIcons';
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { useExtraCaretClearance } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { appendItem, getLastItem } from '@/domain/customs/itemList';
@@ -12,6 +13,9 @@ import { useItemSuggestions } from '@/features/scan/useItemSuggestions';
 import { MAX_ITEM_TEXT_LENGTH } from '@/features/scan/useNameCheck';
 
 const EXAMPLE_KEYS = ['shrimpPaste', 'powerBank', 'coffee', 'porkFloss', 'sweater'] as const;
+
+/** Keeps the chips and the first verdict above the keyboard. */
+const RESULT_CLEARANCE = 140;
 
 interface ItemTextProps {
   text: string;
@@ -25,6 +29,7 @@ export function ItemListField({
   onChange,
 }: ItemTextProps & { isTooLong: boolean }) {
   const { t } = useTranslation(['scan', 'common']);
+  useExtraCaretClearance(RESULT_CLEARANCE);
   return (
     <View className="gap-1.5">
       <TextField

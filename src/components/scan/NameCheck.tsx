@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { SkeletonCards } from '@/components/ui/Skeleton';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { countVerdict, sortByStrictness } from '@/domain/customs/verdicts';
 import { setItemText } from '@/features/scan/scanInput';
 import { useNameCheck } from '@/features/scan/useNameCheck';
@@ -36,6 +37,8 @@ export function NameCheck({ destinationCode, validateDestination }: NameCheckPro
     isFetching,
     refetch,
   } = useNameCheck(destinationCode);
+  useAnnouncement(error ? t('names.failed') : undefined);
+  useAnnouncement(items?.length === 0 ? t('names.noItems.title') : undefined);
 
   function changeText(nextText: string) {
     setItemText(nextText);

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { CameraCapture } from '@/components/photo/CameraCapture';
 import { Banner } from '@/components/ui/Banner';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { useServices } from '@/device/services';
 import { useIsOffline } from '@/features/connectivity/connectivity';
 import { openScan } from '@/features/scan/scanNavigation';
 import { usePhotoScan } from '@/features/scan/usePhotoScan';
@@ -12,6 +11,7 @@ import { usePhotoScan } from '@/features/scan/usePhotoScan';
 interface PhotoActionsProps {
   destinationCode: string;
   isCameraDenied: boolean;
+  onRecoverPermission: () => void;
   /** Runs before the camera or gallery opens, and stops it by returning false. */
   validateDestination: () => boolean;
 }
@@ -19,10 +19,10 @@ interface PhotoActionsProps {
 export function PhotoActions({
   destinationCode,
   isCameraDenied,
+  onRecoverPermission,
   validateDestination,
 }: PhotoActionsProps) {
   const { t } = useTranslation('scan');
-  const { system } = useServices();
   const isOffline = useIsOffline();
   const { gallery, openCamera, cameraProps } = usePhotoScan(destinationCode, openScan);
 
@@ -38,7 +38,7 @@ export function PhotoActions({
           onPress={() => validateDestination() && gallery.openGallery()}
         />
         {isCameraDenied ? (
-          <Button label={t('camera.openSettings')} onPress={system.openSettings} />
+          <Button label={t('camera.openSettings')} onPress={onRecoverPermission} />
         ) : (
           <Button
             icon={Camera}

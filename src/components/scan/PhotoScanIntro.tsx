@@ -24,7 +24,7 @@ export function PhotoScanIntro() {
     <Hero className="gap-4">
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-1">
-          <Text role="heading" variant="heading" color="onFill" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="heading" color="onFill" maxFontScale={1.3}>
             {t('intro.title')}
           </Text>
           <Text variant="caption" color="heroTextMuted">

@@ -31,7 +31,7 @@ export function ScreenHeader({ title, overline, subtitle, onBack, actions }: Scr
           role="heading"
           variant={onBack ? 'section' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontScale={1.3}
         >
           {title}
         </Text>

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useContext } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { usePalette } from '@/theme/usePalette';
 
@@ -10,6 +10,8 @@ import { Text } from './Text';
 
 const ICON_SIZE = 23;
 const MIN_BOTTOM_PADDING = 4;
+// iOS has no trait for `tab`, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Overlays the screens, so that content scrolls under the glass. `Screen` pads by its height. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
@@ -43,7 +45,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={title}
             aria-selected={isFocused}
             onPress={handlePress}
@@ -57,7 +59,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontScale={1.2}
             >
               {title}
             </Text>

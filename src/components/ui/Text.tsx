@@ -1,23 +1,37 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from 'react-native';
 
 import { fontFamilies, MAX_FONT_SCALE, typeScale, type ColorToken } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends Omit<NativeTextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
   variant?: keyof typeof typeScale;
   weight?: keyof typeof fontFamilies;
   color?: ColorToken;
+  maxFontScale?: number;
 }
 
 /** Font and colour come from the props; `className` is for layout and alignment. */
-export function Text({ variant = 'body', weight, color = 'text', style, ...props }: TextProps) {
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  maxFontScale = MAX_FONT_SCALE,
+  style,
+  ...props
+}: TextProps) {
   const palette = usePalette();
-  const fontFamily = weight ? fontFamilies[weight] : typeScale[variant].fontFamily;
-  return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[{ ...typeScale[variant], fontFamily, color: palette[color] }, style]}
-      {...props}
-    />
-  );
+  const { fontSize, lineHeight, fontFamily } = typeScale[variant];
+  // Android would scale the line height uncapped and on another curve, which clips diacritics.
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const fontStyle = {
+    fontSize: fontSize * fontScale,
+    lineHeight: lineHeight * fontScale,
+    fontFamily: weight ? fontFamilies[weight] : fontFamily,
+    color: palette[color],
+  };
+  return <NativeText allowFontScaling={false} style={[fontStyle, style]} {...props} />;
 }

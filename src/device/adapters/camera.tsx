@@ -1,6 +1,14 @@
-import { useImperativeHandle, useState } from 'react';
+import { File } from 'expo-file-system';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice, usePhotoOutput, VisionCamera } from 'react-native-vision-camera';
+import {
+  Camera,
+  type CameraRef,
+  type InterruptionReason,
+  useCameraDevice,
+  usePhotoOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
 
 import type { CameraPermission, CameraService, ViewfinderProps } from '../services';
 import { encodePhoto } from './encodePhoto';
@@ -11,30 +19,48 @@ function getPermission(): CameraPermission {
   return status === 'not-determined' ? 'undetermined' : 'denied';
 }
 
-function Viewfinder({ ref, isActive, isTorchOn, onError }: ViewfinderProps) {
+function Viewfinder({ ref, isActive, isTorchOn, onRunningChange, onError }: ViewfinderProps) {
   const hasTorch = useCameraDevice('back')?.hasTorch;
+  const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
       const { filePath } = await photoOutput.capturePhotoToFile({}, {});
-      return encodePhoto(`file://${filePath}`);
+      const fullSizeFile = new File(`file://${filePath}`);
+      return encodePhoto(fullSizeFile.uri).finally(() => fullSizeFile.delete());
     },
   }));
 
-  const torchMode = isTorchOn ? 'on' : 'off';
+  // CameraX rejects a torch mode until the session runs, and one that a later mode supersedes.
+  // The `torchMode` prop would report that rejection as a failure of the camera.
+  useEffect(() => {
+    if (!hasTorch || !isRunning) return;
+    cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
+  }, [hasTorch, isRunning, isTorchOn]);
+
+  function changeRunning(nextIsRunning: boolean) {
+    setIsRunning(nextIsRunning);
+    onRunningChange(nextIsRunning);
+  }
+
+  function reportInterruption(reason: InterruptionReason) {
+    if (reason === 'video-device-not-available-in-background') return;
+    onError(new Error(`Camera session interrupted: reason=${reason}`));
+  }
+
   return (
     <Camera
+      ref={cameraRef}
       style={StyleSheet.absoluteFill}
       // With a position, a phone without that camera reports through `onError`.
       device="back"
       outputs={[photoOutput]}
       isActive={isActive}
-      // CameraX rejects any torch mode, even `off`, until the session runs.
-      torchMode={hasTorch && isRunning ? torchMode : undefined}
-      onStarted={() => setIsRunning(true)}
-      onStopped={() => setIsRunning(false)}
+      onStarted={() => changeRunning(true)}
+      onStopped={() => changeRunning(false)}
+      onInterruptionStarted={reportInterruption}
       onError={onError}
     />
   );

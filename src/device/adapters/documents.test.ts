@@ -6,8 +6,11 @@ import { documents } from './documents';
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((...segments: string[]) => ({ uri: segments.join('/'), move: jest.fn() })),
+  File: jest.fn((...segments: string[]) => ({
+    uri: segments.join('/'),
+    parentDirectory: 'file:///cache/Print',
+    move: jest.fn(),
+  })),
 }));
 
 const invoice = { html: '<p>Hóa đơn</p>', fileName: 'UC-1', pageSize: { width: 595, height: 842 } };
@@ -23,10 +26,12 @@ test('a failed print job rejects', async () => {
 });
 
 test("the shared PDF has the document's name", async () => {
-  jest.mocked(printToFileAsync).mockResolvedValue({ uri: 'file:///cache/1.pdf', numberOfPages: 1 });
+  jest
+    .mocked(printToFileAsync)
+    .mockResolvedValue({ uri: 'file:///cache/Print/1.pdf', numberOfPages: 1 });
   await documents.sharePdf(invoice);
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/UC-1.pdf',
+    'file:///cache/Print/UC-1.pdf',
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync, type FilePrintOptions } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { z } from 'zod';
@@ -26,8 +26,9 @@ export const documents: DocumentService = {
 
   async sharePdf(document) {
     const { uri } = await printToFileAsync(toPrintOptions(document));
-    const namedFile = new File(Paths.cache, `${document.fileName}.pdf`);
-    await new File(uri).move(namedFile, { overwrite: true });
+    const printedFile = new File(uri);
+    const namedFile = new File(printedFile.parentDirectory, `${document.fileName}.pdf`);
+    await printedFile.move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 };

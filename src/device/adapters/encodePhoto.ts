@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import type { Photo } from '../services';
@@ -7,16 +8,14 @@ const JPEG_QUALITY = 0.85;
 
 /** Re-encodes any image that the system decodes, HEIC included, and applies its EXIF rotation. */
 export async function encodePhoto(sourceUri: string): Promise<Photo> {
-  const context = ImageManipulator.manipulate(sourceUri);
-  // The dimensions are upright only after decoding, so the size is read from a first render.
-  let image = await context.renderAsync();
+  // Given the URI, the manipulator would decode at full size: 430 MB for 108 megapixels.
+  const source = await Image.loadAsync(sourceUri, {
+    maxWidth: MAX_SIDE_PX,
+    maxHeight: MAX_SIDE_PX,
+  });
+  const context = ImageManipulator.manipulate(source);
+  const image = await context.renderAsync();
   try {
-    if (Math.max(image.width, image.height) > MAX_SIDE_PX) {
-      context.resize(image.width > image.height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX });
-      const fullSizeImage = image;
-      image = await context.renderAsync();
-      fullSizeImage.release();
-    }
     const { uri, width, height } = await image.saveAsync({
       format: SaveFormat.JPEG,
       compress: JPEG_QUALITY,
@@ -25,5 +24,6 @@ export async function encodePhoto(sourceUri: string): Promise<Photo> {
   } finally {
     image.release();
     context.release();
+    source.release();
   }
 }

@@ -1,7 +1,14 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { Photo, PhotoService } from '../services';
 import { encodePhoto } from './encodePhoto';
+
+/**
+ * iOS returns the selection while the picker is still closing, and has no event for the end of that.
+ * A modal that closes meanwhile dismisses the picker instead of itself, and stays frozen on screen.
+ */
+const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 
 export const photos: PhotoService = {
   async pickFromGallery(maxCount) {
@@ -10,11 +17,13 @@ export const photos: PhotoService = {
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
     });
+    const pickerDismissal = new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
     // Older Android pickers ignore selectionLimit. Encoding in sequence bounds memory use.
     const encodedPhotos: Photo[] = [];
     for (const asset of assets?.slice(0, maxCount) ?? []) {
       encodedPhotos.push(await encodePhoto(asset.uri));
     }
+    await pickerDismissal;
     return encodedPhotos;
   },
 

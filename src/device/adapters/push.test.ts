@@ -16,6 +16,7 @@ jest.mock('expo-notifications', () => ({
 }));
 
 const library = jest.mocked(Notifications);
+const CHANNEL_NAME = 'Order updates';
 const ORDER_ID = '7b0f6c1e-5a1d-4c57-9a54-0c2f3f6f1a11';
 
 function createNotification(data: object) {
@@ -34,19 +35,22 @@ beforeEach(() => jest.resetAllMocks());
 test('register resolves with the device token and its platform', async () => {
   mockPermission(true);
   library.getDevicePushTokenAsync.mockResolvedValue({ type: 'ios', data: 'abc' });
-  expect(await createPushService().register()).toEqual({ token: 'abc', platform: 'ios' });
+  expect(await createPushService().register(CHANNEL_NAME)).toEqual({
+    token: 'abc',
+    platform: 'ios',
+  });
 });
 
 test('register resolves with null on denial', async () => {
   mockPermission(false);
-  expect(await createPushService().register()).toBeNull();
+  expect(await createPushService().register(CHANNEL_NAME)).toBeNull();
   expect(library.getDevicePushTokenAsync).not.toHaveBeenCalled();
 });
 
 test('register resolves with null without Firebase settings', async () => {
   mockPermission(true);
   library.getDevicePushTokenAsync.mockRejectedValue(new Error('FirebaseApp is not initialized'));
-  expect(await createPushService().register()).toBeNull();
+  expect(await createPushService().register(CHANNEL_NAME)).toBeNull();
 });
 
 test('an order_id that is no UUID is dropped', () => {
@@ -77,8 +81,8 @@ test('register prompts only once after a denial', async () => {
   library.requestPermissionsAsync.mockClear();
   const push = createPushService();
 
-  await push.register();
-  await push.register();
+  await push.register(CHANNEL_NAME);
+  await push.register(CHANNEL_NAME);
 
   expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });

@@ -32,10 +32,10 @@ export function createPushService(): PushService {
   let hasPrompted = false;
 
   return {
-    async register() {
+    async register(channelName) {
       // Android 13 shows no permission prompt until a channel exists.
       await Notifications.setNotificationChannelAsync('default', {
-        name: 'Cập nhật đơn hàng',
+        name: channelName,
         importance: Notifications.AndroidImportance.HIGH,
       });
       // Android's prompt pauses the app, so prompting at each return to the foreground would loop.

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { setPushToken } from '@/api/generated';
 import { useServices } from '@/device/services';
@@ -19,12 +20,13 @@ export function usePushPermission(): PushPermission {
  * reconnect, which picks up a permission changed in the system settings and a rotated token.
  */
 export function usePushRegistration(): void {
+  const { t } = useTranslation('notifications');
   const { push } = useServices();
   useQuery({
     ...transientQueryOptions,
     queryKey: ['push-registration'],
     async queryFn({ signal }) {
-      const pushToken = await push.register();
+      const pushToken = await push.register(t('channelName'));
       usePushStore.setState({ permission: pushToken ? 'granted' : 'denied' });
       if (pushToken) await setPushToken({ body: pushToken, signal });
       return pushToken;

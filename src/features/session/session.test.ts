@@ -111,6 +111,12 @@ describe('signOut', () => {
     expect(useDraft.getState()).toEqual({ note: '' });
     expect(services.push.token).toBeNull();
   });
+
+  test('deletes the photos and documents on the device', async () => {
+    const deleteTemporaryFiles = jest.spyOn(services.system, 'deleteTemporaryFiles');
+    await signOut();
+    expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a 401 ends the session', async () => {

@@ -26,7 +26,7 @@ interface SessionState {
 
 export const useSession = create<SessionState>(() => ({ isRestored: false, user: null }));
 
-let services: Pick<Services, 'tokenStore' | 'push'>;
+let services: Pick<Services, 'tokenStore' | 'push' | 'system'>;
 let stopQueryPersistence: (() => void) | undefined;
 let lastTransition = Promise.resolve();
 
@@ -55,6 +55,7 @@ async function deleteStoredSession(): Promise<void> {
   await Promise.allSettled([
     services.tokenStore.deleteToken(),
     userStorage.deleteAllUsers(),
+    services.system.deleteTemporaryFiles(),
     Image.clearDiskCache(),
     Image.clearMemoryCache(),
   ]);

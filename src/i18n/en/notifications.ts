@@ -3,6 +3,7 @@ import type { notifications as source } from '../vi/notifications';
 
 export const notifications: Translation<typeof source> = {
   title: 'Notifications',
+  channelName: 'Order updates',
   unread: 'Unread',
   unreadTotal: '{{total}} unread',
   markAllRead: 'Mark all as read',

@@ -1,5 +1,6 @@
 export const notifications = {
   title: 'Thông báo',
+  channelName: 'Cập nhật đơn hàng',
   unread: 'Chưa đọc',
   unreadTotal: '{{total}} chưa đọc',
   markAllRead: 'Đánh dấu tất cả là đã đọc',
