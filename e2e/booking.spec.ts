@@ -54,7 +54,7 @@ async function signUp(page: Page): Promise<void> {
 
 async function setStatusAsStaff(page: Page, status: string): Promise<void> {
   await findOption(page, status).click();
-  await findButton(page, `Chuyển sang ${status}`).click();
+  await findButton(page, `Chuyển sang “${status}”`).click();
 }
 
 test('Check 7: a new user scans, books and follows a parcel to delivery', async ({ openApp }) => {
@@ -93,7 +93,7 @@ test('Check 7: a new user scans, books and follows a parcel to delivery', async 
       confirmOrder(sender),
       expect(findText(staff, /Đơn mới UC-/)).toBeVisible(),
     ]);
-    await expect(findText(sender, 'Mới tạo')).toBeVisible();
+    await expect(findText(sender, 'Chờ tư vấn viên duyệt')).toBeVisible();
     return code;
   });
 

@@ -17,7 +17,7 @@ test('Check 10: a status change reaches the owner by push and in the timeline', 
 
   await findOption(staffPage, 'Hải quan').click();
   await findField(staffPage, 'Ghi chú cho người gửi').fill('Hàng đã đến Osaka');
-  await findButton(staffPage, 'Chuyển sang Hải quan').click();
+  await findButton(staffPage, 'Chuyển sang “Hải quan”').click();
 
   await senderPage.getByRole('alert').getByRole('button', { name: order.code }).click();
   await expect(senderPage).toHaveURL(`/orders/${order.id}`);

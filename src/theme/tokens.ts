@@ -62,4 +62,4 @@ export const radii = { field: 10, tile: 12, card: 14, hero: 22 } as const;
 
 export const spacing = { screen: 16, gap: 12 } as const;
 
-export const durationsMs = { fast: 150, normal: 240, pulse: 900 } as const;
+export const durationsMs = { fast: 150, normal: 240, pulse: 900, celebration: 1400 } as const;

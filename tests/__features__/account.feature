@@ -20,7 +20,7 @@ Feature: Account
     And I press "Đăng nhập"
     Then I am on "/"
     When I restart the app on "/"
-    Then I see "Đặng Mỹ Duyên"
+    Then I see "Mỹ Duyên"
 
   Scenario: A wrong password is reported and the form keeps its input
     Given I have an account

@@ -36,7 +36,7 @@ Feature: Quote and booking
 
     Examples:
       | weight | message                  |
-      | 1.000  | 1.000 là 1 hay 1000      |
+      | 1.000  | Số này có hai cách hiểu. |
       | 0,09   | Hãy nhập từ 0,1 trở lên. |
 
   Scenario: An edit removes the prices
@@ -144,9 +144,9 @@ Feature: Quote and booking
     Then the field "Số nhà, tên đường" holds "<line>"
 
     Examples:
-      | answer               | line        |
-      | Làm tiếp bản nháp    | 1-2-3 Umeda |
-      | Bỏ nháp, tạo đơn mới |             |
+      | answer                   | line        |
+      | Làm tiếp bản nháp        | 1-2-3 Umeda |
+      | Bỏ bản nháp, tạo đơn mới |             |
 
   Scenario: A prohibited item of the description is repeated on the review
     Given I have an order to a saved address

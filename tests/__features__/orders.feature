@@ -22,7 +22,7 @@ Feature: Orders
     Given I have an order
     And a consultant has set the order to "in_transit"
     When I open the order
-    Then I see "Liên hệ tư vấn viên"
+    Then the button "Liên hệ tư vấn viên" is enabled
     And I do not see "Huỷ đơn"
 
   Scenario: A cancellation that comes too late leads to a consultant

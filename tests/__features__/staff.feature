@@ -34,15 +34,15 @@ Feature: The consultants' area
     When I turn on airplane mode
     And I press the order's card
     Then I see text containing "áo len"
-    And there is no button "Chuyển sang Đang duyệt"
+    And there is no button "Chuyển sang “Đang duyệt”"
 
   Scenario: One save sets the status, the price and the note
     Given a sender has an order
     When I manage the order
     And I choose "Đã chốt"
-    And I type "1.250.000" into "Giá chốt"
+    And I type "1.250.000" into "Giá đã chốt"
     And I type "Cân lại 2,4 kg" into "Ghi chú cho người gửi"
-    And I press "Chuyển sang Đã chốt"
+    And I press "Chuyển sang “Đã chốt”"
     Then the save is confirmed
     And the sender's last event is "confirmed" at 1250000 with the note "Cân lại 2,4 kg"
 
@@ -59,8 +59,8 @@ Feature: The consultants' area
   Scenario: A negative confirmed price is a field error
     Given a sender has an order
     When I manage the order
-    And I type "-850.000" into "Giá chốt"
-    And I press "Chuyển sang Đang duyệt"
+    And I type "-850.000" into "Giá đã chốt"
+    And I press "Chuyển sang “Đang duyệt”"
     Then I see text containing "Hãy nhập số tiền từ 0 đồng"
     And the sender's order is "submitted"
 
@@ -81,7 +81,7 @@ Feature: The consultants' area
     When I manage the order
     And I type "Chiều nay lấy hàng" into "Ghi chú cho người gửi"
     And another consultant confirms the order at 850000
-    Then the field "Giá chốt" holds "850.000"
+    Then the field "Giá đã chốt" holds "850.000"
     And the field "Ghi chú cho người gửi" holds "Chiều nay lấy hàng"
 
   Scenario: A status change that loses a race is explained and keeps the typed text
@@ -90,7 +90,7 @@ Feature: The consultants' area
     And I type "Chiều nay lấy hàng" into "Ghi chú cho người gửi"
     And the app goes to the background
     And the sender cancels the order
-    And I press "Chuyển sang Đang duyệt"
+    And I press "Chuyển sang “Đang duyệt”"
     Then I see text containing "có người vừa chuyển đơn sang “Đã huỷ”"
     And the field "Ghi chú cho người gửi" holds "Chiều nay lấy hàng"
 

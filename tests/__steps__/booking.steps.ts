@@ -153,7 +153,7 @@ const bookingSteps: StepDefinitions = ({ given, when, then }) => {
     expect(orders).toMatchObject([{ status: 'submitted' }]);
     [scenario.order] = orders as [Order];
     await scenario.app.waitForPathname(`/orders/${scenario.order.id}`);
-    await expectText('Mới tạo');
+    await expectText('Chờ tư vấn viên duyệt');
   });
 
   then("the consultant's phone gets one push for it", async () => {

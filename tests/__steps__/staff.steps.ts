@@ -67,7 +67,7 @@ const staffSteps: StepDefinitions = ({ given, when, then }) => {
   );
 
   when("I search for the order's code", () =>
-    typeText('Mã đơn, tên, số điện thoại', scenario.order.code),
+    typeText('Mã đơn, tên, điện thoại', scenario.order.code),
   );
 
   when("I press the order's card", () => pressButton(/→/));

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { getGivenName } from '@/domain/account/givenName';
 import { getDayPeriod } from '@/domain/dayPeriod';
 import { openBooking } from '@/features/booking/startBooking';
 import { openNewChat } from '@/features/chat/openNewChat';
@@ -28,7 +29,7 @@ export default function HomeScreen() {
   return (
     <Screen
       overline={t(`greeting.${getDayPeriod(new Date().getHours())}`)}
-      title={user.full_name}
+      title={getGivenName(user.full_name)}
       onRefresh={query.refetch}
       actions={
         <IconButton

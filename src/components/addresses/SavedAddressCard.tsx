@@ -15,6 +15,7 @@ import { SwipeRow } from '@/components/ui/SwipeRow';
 import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
 import { formatAddress, formatLocality, formatStreet } from '@/domain/format/formatAddress';
+import { formatPhone } from '@/domain/format/formatPhone';
 import { useLanguage } from '@/i18n/useLanguage';
 
 interface SavedAddressCardProps {
@@ -30,7 +31,8 @@ export function SavedAddressCard(props: SavedAddressCardProps) {
   const { t } = useTranslation(['addresses', 'common']);
   const language = useLanguage();
   const [isRebooking, setIsRebooking] = useState(false);
-  const { contact_name: name, label, phone } = address;
+  const { contact_name: name, label } = address;
+  const phone = formatPhone(address.phone);
   const addressText = formatAddress(address, language);
   const deleteAction = {
     label: t('common:actions.delete'),

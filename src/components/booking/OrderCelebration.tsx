@@ -12,9 +12,9 @@ import Animated, {
 import { Appear } from '@/components/ui/Appear';
 import { Mascot } from '@/components/ui/Mascot';
 import { Text } from '@/components/ui/Text';
+import { durationsMs } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
-const DURATION_MS = 1400;
 const CONFETTI_COUNT = 28;
 const CONFETTI_COLORS = ['airmailRed', 'airmailBlue', 'warning', 'success'] as const;
 const CONFETTI_RADII = [190, 135, 165];
@@ -32,7 +32,7 @@ export function OrderCelebration({ orderCode, onFinish }: OrderCelebrationProps)
   const reportFinish = useEffectEvent(onFinish);
 
   useEffect(() => {
-    const timer = setTimeout(() => reportFinish(), DURATION_MS);
+    const timer = setTimeout(() => reportFinish(), durationsMs.celebration);
     return () => clearTimeout(timer);
   }, []);
 
@@ -69,7 +69,9 @@ function ConfettiPiece({ index }: { index: number }) {
   const backgroundColor = palette[CONFETTI_COLORS[index % CONFETTI_COLORS.length] ?? 'primary'];
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }));
+    progress.set(
+      withTiming(1, { duration: durationsMs.celebration, easing: Easing.out(Easing.cubic) }),
+    );
   }, [progress]);
 
   const flightStyle = useAnimatedStyle(() => {

@@ -110,7 +110,7 @@ function PartiesCard({ draft: { sender, receiver, saveAddress } }: { draft: Book
         leading={<IconTile icon={User} />}
         overline={t('contacts.receiver')}
         title={receiver.contact_name}
-        details={[receiver.phone]}
+        details={[formatPhone(receiver.phone)]}
         editLabel={t('edit.receiver')}
         onEdit={() => editStep('contacts')}
       />

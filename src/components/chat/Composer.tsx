@@ -96,7 +96,7 @@ export function Composer({
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             autoComplete="off"
-            className="max-h-32 min-h-11 min-w-0 flex-1 px-0 py-3"
+            className="my-1.5 max-h-32 min-h-8 min-w-0 flex-1 px-0 py-1.5"
           />
           <IconButton
             variant="primary"

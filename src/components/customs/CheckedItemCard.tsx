@@ -34,16 +34,24 @@ export function CheckedItemCard({ item }: { item: CheckedItem }) {
           leading={<IconTile icon={categoryIcons[item.category]} />}
           title={capitalizeFirstWord(item.name)}
           subtitle={quantity > 1 ? `${category} · ×${quantity}` : category}
-          trailing={<VerdictChip verdict={item.verdict} />}
+          badge={<VerdictChip verdict={item.verdict} />}
         />
       </View>
       {item.note ? <Text variant="caption">{item.note}</Text> : null}
       <View>
-        {ruleDetails.map((detail) => (
-          <Text key={detail} variant="badge" weight="regular" color="textMuted">
-            {detail}
-          </Text>
-        ))}
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          {ruleDetails.map((detail) => (
+            <Text
+              key={detail}
+              variant="badge"
+              weight="regular"
+              color="textMuted"
+              className="shrink"
+            >
+              {detail}
+            </Text>
+          ))}
+        </View>
         {item.source_url ? <SourceLink url={item.source_url} /> : null}
       </View>
     </Card>

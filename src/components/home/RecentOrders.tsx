@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { Order } from '@/api/generated';
 import { NoOrders } from '@/components/orders/NoOrders';
+import { OrderSummarySkeleton } from '@/components/orders/OrderListSkeleton';
 import { OrderSummary } from '@/components/orders/OrderSummary';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { ErrorState } from '@/components/ui/ErrorState';
 import type { ListQuery } from '@/components/ui/PaginatedList';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SkeletonCards } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/Skeleton';
 
 const RECENT_ORDER_COUNT = 3;
 
@@ -27,7 +28,7 @@ export function RecentOrders({ query, orders, onOpen, onSeeAll, onBook }: Recent
   const hasOrders = orders.length > 0;
 
   function renderPlaceholder() {
-    if (query.isPending) return <SkeletonCards count={RECENT_ORDER_COUNT} />;
+    if (query.isPending) return <RecentOrdersSkeleton />;
     return (
       <Card>
         {query.data ? (
@@ -64,5 +65,19 @@ export function RecentOrders({ query, orders, onOpen, onSeeAll, onBook }: Recent
         renderPlaceholder()
       )}
     </>
+  );
+}
+
+function RecentOrdersSkeleton() {
+  return (
+    <SkeletonGroup>
+      <ListCard>
+        {Array.from({ length: RECENT_ORDER_COUNT }, (_, index) => (
+          <View key={index} className="py-4">
+            <OrderSummarySkeleton />
+          </View>
+        ))}
+      </ListCard>
+    </SkeletonGroup>
   );
 }

@@ -77,7 +77,12 @@ export function OrderActions({ order, onRebook, onContact }: OrderActionsProps) 
             onPress={openSheet}
           />
         ) : (
-          <Button variant="secondary" label={t('contact')} onPress={onContact} />
+          <Button
+            variant="secondary"
+            label={t('contactShort')}
+            accessibilityLabel={t('contact')}
+            onPress={onContact}
+          />
         )}
         <Button icon={Repeat2} label={t('rebook')} onPress={onRebook} />
       </ButtonRow>

@@ -11,7 +11,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { OrderRoute } from './OrderRoute';
 
 export function OrderHero({ order }: { order: Order }) {
-  const { t } = useTranslation(['orders', 'common']);
+  const { t } = useTranslation('orders');
   const language = useLanguage();
   const { status, expected_delivery: delivery } = order;
   const isCancelled = status === 'cancelled';
@@ -23,7 +23,7 @@ export function OrderHero({ order }: { order: Order }) {
     <View className="gap-3">
       <View accessible aria-live="polite">
         <Text variant="caption" weight="medium" color={isCancelled ? 'textMuted' : 'heroTextMuted'}>
-          {t(`common:status.${status}`)}
+          {t(`milestone.${status}`)}
         </Text>
         <Text variant="heading" color={isCancelled ? 'text' : 'onFill'}>
           {headline}

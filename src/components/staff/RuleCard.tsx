@@ -30,7 +30,7 @@ export function RuleCard({ entry: { subject, rule }, onOpen }: RuleCardProps) {
         leading={<IconTile icon={categoryIcons[subject.category]} />}
         title={subject.name}
         subtitle={rule ? undefined : t('rules.missing')}
-        trailing={
+        badge={
           rule ? (
             <VerdictChip verdict={rule.verdict} />
           ) : (

@@ -10,27 +10,35 @@ interface RowContentProps {
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** A chip beside the text, which moves under it where the two do not fit on one line. */
+  badge?: ReactNode;
   numberOfLines?: number;
 }
 
 /** The layout of a row without padding or press handling, for use inside a `Card`. */
-export function RowContent({ title, subtitle, leading, trailing, numberOfLines }: RowContentProps) {
+export function RowContent({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  badge,
+  numberOfLines,
+}: RowContentProps) {
   return (
     <View className="flex-row items-center gap-3">
       {leading}
-      <View className="flex-1">
-        <Text
-          weight="semibold"
-
-          numberOfLines={numberOfLines}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
-            {subtitle}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="max-w-full grow">
+          <Text weight="semibold" numberOfLines={numberOfLines}>
+            {title}
           </Text>
-        ) : null}
+          {subtitle ? (
+            <Text variant="caption" color="textMuted" numberOfLines={numberOfLines}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {badge}
       </View>
       {trailing && <View className="max-w-[45%] items-end">{trailing}</View>}
     </View>

@@ -21,7 +21,7 @@ test.each([
 
 test.each([
   ['vi', '08/01 09:12'],
-  ['en', '8 Jan 09:12'],
+  ['en', '8\u00A0Jan 09:12'],
 ] as const)('formatDateTime in %s gives %s', (language, expected) => {
   expect(formatDateTime(new Date(2027, 0, 8, 9, 12).toISOString(), language)).toBe(expected);
 });
@@ -31,16 +31,16 @@ test('formatDate keeps the calendar day of a date without a time', () => {
 });
 
 test.each([
-  ['2027-01-11', '2027-01-13', '11–13 thg 1'],
-  ['2027-01-11', '2027-01-11', '11 thg 1'],
-  ['2027-01-30', '2027-02-02', '30 thg 1 – 2 thg 2'],
+  ['2027-01-11', '2027-01-13', '11–13\u00A0thg\u00A01'],
+  ['2027-01-11', '2027-01-11', '11\u00A0thg\u00A01'],
+  ['2027-01-30', '2027-02-02', '30\u00A0thg\u00A01 – 2\u00A0thg\u00A02'],
 ])('formatDayRange formats %s to %s as %s', (start, end, expected) => {
   expect(formatDayRange(start, end, 'vi')).toBe(expected);
 });
 
 test.each([
   ['2027-01-11T07:05:00', '07:05'],
-  ['2027-01-10T23:59:00', '10 thg 1'],
+  ['2027-01-10T23:59:00', '10\u00A0thg\u00A01'],
   ['2026-12-31T10:00:00', '31/12/2026'],
 ])('formatListTime on 11 January 2027 formats %s as %s', (isoDate, expected) => {
   expect(formatListTime(isoDate, 'vi', new Date(2027, 0, 11, 12))).toBe(expected);

@@ -1,6 +1,6 @@
 import type { Language } from '@/api/generated';
 
-import { formatRange } from './formatNumber';
+import { formatRange, NO_BREAK_SPACE } from './formatNumber';
 
 // Every function takes ISO 8601 text and formats it in the device's time zone.
 
@@ -14,7 +14,9 @@ function parseIsoDate(isoDate: string): Date {
 const padTwoDigits = (value: number) => String(value).padStart(2, '0');
 
 function formatMonth(date: Date, language: Language): string {
-  return language === 'vi' ? `thg ${date.getMonth() + 1}` : `${ENGLISH_MONTHS[date.getMonth()]}`;
+  return language === 'vi'
+    ? `thg${NO_BREAK_SPACE}${date.getMonth() + 1}`
+    : `${ENGLISH_MONTHS[date.getMonth()]}`;
 }
 
 /** `09:12` */
@@ -26,7 +28,7 @@ export function formatTime(isoDate: string): string {
 /** `5 thg 1`, `5 Jan` */
 export function formatDay(isoDate: string, language: Language): string {
   const date = parseIsoDate(isoDate);
-  return `${date.getDate()} ${formatMonth(date, language)}`;
+  return `${date.getDate()}${NO_BREAK_SPACE}${formatMonth(date, language)}`;
 }
 
 function formatCompactDay(isoDate: string, language: Language): string {
@@ -53,7 +55,7 @@ export function formatDayRange(startIso: string, endIso: string, language: Langu
   if (start.getMonth() !== end.getMonth() || start.getFullYear() !== end.getFullYear()) {
     return `${formatDay(startIso, language)} – ${formatDay(endIso, language)}`;
   }
-  return `${formatRange(start.getDate(), end.getDate())} ${formatMonth(end, language)}`;
+  return `${formatRange(start.getDate(), end.getDate())}${NO_BREAK_SPACE}${formatMonth(end, language)}`;
 }
 
 /** A list row's timestamp: the time for today, the day for this year, otherwise the full date. */

@@ -1,7 +1,7 @@
 import type { Language } from '@/api/generated';
 
 const SEPARATORS = { vi: { group: '.', decimal: ',' }, en: { group: ',', decimal: '.' } };
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 
 /** Formats `value` with group separators and at most two fraction digits: `1.250,5`. */
 export function formatNumber(value: number, language: Language): string {

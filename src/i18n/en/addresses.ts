@@ -60,7 +60,7 @@ export const addresses: Translation<typeof source> = {
     instructions:
       'Paste the whole message with the name, phone and address. Gửi Xa fills in each field.',
     label: 'Message with the address',
-    placeholder: 'Kevin Pham, 408 555 0134\n120 Main St, San Jose, CA 95112',
+    placeholder: 'e.g. Kevin Pham, 408 555 0134\n120 Main St, San Jose, CA 95112',
     submit: 'Fill in the address',
     done: 'Filled in from what you pasted. Check each field.',
     undo: 'Undo',

@@ -27,7 +27,7 @@ export const chat: Translation<typeof source> = {
     customs: 'Can I send beef jerky to Australia?',
     price: 'How much is 5 kg of coffee to the US?',
     packing: 'How do I pack fish sauce?',
-    scanReason: 'Why is “{{item}}” prohibited in {{country}}?',
+    scanReason: 'Why can’t I send “{{item}}” to {{country}}?',
     scanPapers: 'What papers does {{country}} require?',
     scanPacking: 'How should I pack these items?',
     scanPrice: 'What is the price to {{country}}?',

@@ -83,8 +83,8 @@ export const common: Translation<typeof source> = {
     updatedAt: 'Updated {{date}}',
   },
   prohibitedBanner: {
-    title_one: '{{country}} prohibits {{count}} item',
-    title_other: '{{country}} prohibits {{count}} items',
+    title_one: '{{count}} item cannot be sent to {{country}}',
+    title_other: '{{count}} items cannot be sent to {{country}}',
     message_one: 'Take it out before you seal the box.',
     message_other: 'Take them out before you seal the box.',
   },

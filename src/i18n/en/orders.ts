@@ -5,6 +5,7 @@ export const orders: Translation<typeof source> = {
   book: 'Book',
   rebook: 'Rebook',
   contact: 'Contact consultant',
+  contactShort: 'Contact',
   copy: 'Copy',
   copied: 'Copied',
   empty: {

@@ -61,7 +61,7 @@ export const scan: Translation<typeof source> = {
     title: 'Past scans',
     recent: 'Recent scans',
     seeAll: 'See all',
-    unsent: 'Your last photo was not uploaded.',
+    unsent: 'Your last photo was not uploaded. Tap Review to try again.',
     openUnsent: 'Review',
     empty: {
       title: 'No scans yet',
@@ -95,7 +95,7 @@ export const scan: Translation<typeof source> = {
     permission: {
       title: 'Camera access is needed',
       message:
-        'Gửi Xa uses the camera to recognise what you are sending. Turn on camera access in Settings, or choose a photo from your gallery.',
+        'Gửi Xa uses the camera to recognise what you are sending. Allow camera access, or choose a photo from your gallery.',
     },
     failed: {
       title: 'The camera is not working',

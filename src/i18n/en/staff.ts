@@ -3,7 +3,7 @@ import type { staff as source } from '../vi/staff';
 
 export const staff: Translation<typeof source> = {
   example: 'e.g. {{value}}',
-  invalidAmount: 'Enter 0 đồng or more, such as 1,250,000.',
+  invalidAmount: 'Enter 0 đồng or more, such as 1250000.',
   queue: {
     title: 'Order queue',
     search: 'Code, name or phone',
@@ -57,7 +57,7 @@ export const staff: Translation<typeof source> = {
     notePlaceholder: 'Why the price changed, pickup time…',
     carrier: 'Carrier',
     trackingNumber: 'Tracking number',
-    advance: 'Move to {{status}}',
+    advance: 'Move to “{{status}}”',
     save: 'Save changes',
     saveOnly: 'Save only',
     saveOnlyLabel: 'Save only, keeping the status',

@@ -7,7 +7,7 @@ export const addresses = {
     editFor: 'Sửa địa chỉ của {{name}}',
     deleteFor: 'Xoá địa chỉ của {{name}}',
     emptyTitle: 'Chưa có địa chỉ nào',
-    emptyMessage: 'Lưu địa chỉ hay gửi để lần sau đặt lại chỉ với một chạm.',
+    emptyMessage: 'Lưu địa chỉ người nhận quen để lần sau đặt lại chỉ với một chạm.',
   },
   editor: {
     editTitle: 'Sửa địa chỉ',
@@ -57,7 +57,7 @@ export const addresses = {
     instructions:
       'Dán nguyên tin nhắn có tên, số điện thoại và địa chỉ. Gửi Xa sẽ điền vào từng ô.',
     label: 'Tin nhắn có địa chỉ',
-    placeholder: 'Kevin Pham, 408 555 0134\n120 Main St, San Jose, CA 95112',
+    placeholder: 'Ví dụ: Kevin Pham, 408 555 0134\n120 Main St, San Jose, CA 95112',
     submit: 'Điền địa chỉ',
     done: 'Đã điền từ nội dung bạn dán. Hãy xem lại từng ô.',
     undo: 'Hoàn tác',

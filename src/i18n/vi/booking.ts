@@ -18,7 +18,7 @@ export const booking = {
   replace: {
     title: 'Bạn còn một đơn đang tạo dở',
     message: 'Nếu tạo đơn mới, những gì đã nhập ở bản nháp này sẽ bị xoá.',
-    confirm: 'Bỏ nháp, tạo đơn mới',
+    confirm: 'Bỏ bản nháp, tạo đơn mới',
     keep: 'Làm tiếp bản nháp',
   },
   destination: {

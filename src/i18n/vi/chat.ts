@@ -43,7 +43,7 @@ export const chat = {
     view: 'Xem ảnh {{number}}',
     remove: 'Bỏ ảnh {{number}}',
     uploading: 'Đang tải ảnh {{number}} lên',
-    retry: 'Tải lại ảnh {{number}}',
+    retry: 'Tải ảnh {{number}} lên lần nữa',
   },
   question: {
     spoken: 'Bạn: {{text}}',

@@ -2,6 +2,7 @@ export const orders = {
   book: 'Tạo đơn',
   rebook: 'Đặt lại',
   contact: 'Liên hệ tư vấn viên',
+  contactShort: 'Liên hệ tư vấn',
   copy: 'Sao chép',
   copied: 'Đã sao chép',
   empty: {

@@ -72,7 +72,7 @@ export const profile = {
     title: 'Xoá tài khoản?',
     message: 'Đã xoá thì không khôi phục được.',
     ordersTitle: 'Đơn chưa giao sẽ bị huỷ',
-    ordersMessage: 'Kể cả đơn đang trên đường. Tư vấn viên sẽ được báo.',
+    ordersMessage: 'Kể cả đơn đang trên đường. Gửi Xa sẽ báo cho tư vấn viên.',
     dataTitle: 'Mọi dữ liệu sẽ bị xoá',
     dataMessage: 'Thông tin, đơn hàng, địa chỉ, ảnh quét hàng và các cuộc trò chuyện.',
     confirm: 'Xoá vĩnh viễn',

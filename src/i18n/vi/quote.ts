@@ -12,7 +12,7 @@ export const quote = {
   },
   prompt: {
     title: 'So giá ba dịch vụ',
-    message: 'Nhập cân nặng rồi bấm Tính cước để xem giá và số ngày giao.',
+    message: 'Nhập cân nặng rồi bấm Tính cước để xem giá và số ngày vận chuyển.',
   },
   options: 'Chọn dịch vụ',
   notAvailable: 'Chưa có dịch vụ',
@@ -26,7 +26,7 @@ export const quote = {
   weightBasis: {
     actual: 'Cước tính theo cân nặng thực {{weight}}.',
     volumetric:
-      'Thùng cồng kềnh nên {{mode}} tính theo {{weight}} quy đổi; thùng nhỏ hơn sẽ rẻ hơn.',
+      'Thùng cồng kềnh nên cước {{mode}} tính theo {{weight}} quy đổi; thùng nhỏ hơn sẽ rẻ hơn.',
     minimum: 'Cước {{mode}} tính tối thiểu {{weight}}.',
   },
   unserved: {

@@ -18,7 +18,7 @@ export const scan = {
     itemCount_other: '{{count}} món',
   },
   summary: {
-    prohibited: 'Cần bỏ bớt hàng',
+    prohibited: 'Có món phải bỏ ra',
     restricted: 'Có món cần xem kỹ',
     allowed: 'Các món này đều được gửi',
   },
@@ -52,11 +52,11 @@ export const scan = {
     title: 'Lịch sử quét',
     recent: 'Quét gần đây',
     seeAll: 'Xem tất cả',
-    unsent: 'Ảnh vừa rồi chưa tải lên được.',
+    unsent: 'Ảnh vừa rồi chưa tải lên được. Hãy bấm Xem lại để thử lần nữa.',
     openUnsent: 'Xem lại',
     empty: {
       title: 'Chưa có lần quét nào',
-      message: 'Kết quả quét sẽ được lưu ở đây.',
+      message: 'Hãy chụp thùng hàng, kết quả sẽ được lưu ở đây.',
     },
   },
   status: {
@@ -86,7 +86,7 @@ export const scan = {
     permission: {
       title: 'Cần quyền dùng máy ảnh',
       message:
-        'Gửi Xa dùng máy ảnh để nhận ra các món bạn gửi. Hãy bật quyền máy ảnh trong Cài đặt, hoặc chọn ảnh có sẵn.',
+        'Gửi Xa dùng máy ảnh để nhận ra các món bạn gửi. Hãy cho phép dùng máy ảnh, hoặc chọn ảnh có sẵn.',
     },
     failed: {
       title: 'Máy ảnh chưa chụp được',

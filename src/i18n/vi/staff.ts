@@ -1,9 +1,9 @@
 export const staff = {
   example: 'Ví dụ: {{value}}',
-  invalidAmount: 'Hãy nhập số tiền từ 0 đồng trở lên, ví dụ 1.250.000.',
+  invalidAmount: 'Hãy nhập số tiền từ 0 đồng trở lên, ví dụ 1250000.',
   queue: {
     title: 'Xử lý đơn',
-    search: 'Mã đơn, tên, số điện thoại',
+    search: 'Mã đơn, tên, điện thoại',
     section: {
       new: 'Đơn mới',
       other: 'Các đơn khác',
@@ -30,7 +30,7 @@ export const staff = {
   },
   menu: {
     title: 'Giá và quy định',
-    rates: 'Giá cước và số ngày đi theo nước nhận',
+    rates: 'Giá cước và số ngày vận chuyển theo nước nhận',
     rules: 'Món được gửi, hạn chế hay bị cấm',
   },
   customer: {
@@ -43,7 +43,7 @@ export const staff = {
     update: 'Cập nhật đơn',
     nextStatus: 'Trạng thái tiếp theo',
     price: {
-      label: 'Giá chốt',
+      label: 'Giá đã chốt',
       estimate: 'Giá ước tính là {{estimate}}.',
       equal: 'Đúng bằng giá ước tính.',
       higher: 'Cao hơn {{amount}} so với ước tính {{estimate}}.',
@@ -53,7 +53,7 @@ export const staff = {
     notePlaceholder: 'Lý do đổi giá, giờ lấy hàng…',
     carrier: 'Hãng vận chuyển',
     trackingNumber: 'Mã vận đơn',
-    advance: 'Chuyển sang {{status}}',
+    advance: 'Chuyển sang “{{status}}”',
     save: 'Lưu thay đổi',
     saveOnly: 'Chỉ lưu',
     saveOnlyLabel: 'Chỉ lưu, giữ nguyên trạng thái',
@@ -125,7 +125,7 @@ export const staff = {
     },
     notice: 'Khi một món có nhiều quy định, mức chặt nhất được áp dụng.',
     missing: 'Chưa có quy định',
-    missingNote: 'Khách được nhắc hỏi tư vấn viên.',
+    missingNote: 'Gửi Xa sẽ nhắc khách hỏi tư vấn viên.',
     emptyTitle: 'Không thấy quy định nào',
     emptyMessage: 'Hãy thử từ khác, hoặc thêm quy định cho món này.',
     verdict: 'Mức áp dụng',
