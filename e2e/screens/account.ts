@@ -95,6 +95,24 @@ describeScreens('profile', {
     await getButton(page, buttonName).evaluate((button) => button.scrollIntoView());
     return page;
   },
+  async 'push denied'(context) {
+    const page = await openSignedIn(context, '/profile', context.t('profile:edit.title'));
+    await page.evaluate(() => {
+      fakeServices.push.isPermissionGranted = false;
+    });
+    await setAirplaneMode(page, true);
+    await setAirplaneMode(page, false);
+    await getButton(page, context.t('profile:push.openSettings')).scrollIntoViewIfNeeded();
+    return page;
+  },
+  async 'discard question'(context) {
+    const page = await openSignedIn(context, '/profile', context.t('profile:edit.title'));
+    await getButton(page, context.t('profile:edit.title')).click();
+    await page.getByRole('textbox').first().fill('Ngọc Lan');
+    await getButton(page, context.t('actions.back')).click();
+    await page.getByRole('dialog').waitFor();
+    return page;
+  },
   'verify e-mail': (context) => openProfileSheet(context, context.t('profile:verification.action')),
   'sign out': (context) => openProfileSheet(context, context.t('profile:signOut.action')),
   'delete account': (context) => openProfileSheet(context, context.t('profile:deletion.action')),
@@ -106,4 +124,13 @@ describeScreens('profile', {
   licences: (context) => openSignedIn(context, '/profile/licences', context.t('actions.back')),
   contact: (context) =>
     openSignedIn(context, '/contact?order_code=UC-270108-0042', context.t('contact:phone.action')),
+  async 'no mail app'(context) {
+    const page = await openSignedIn(context, '/contact', context.t('contact:email.action'));
+    await page.evaluate(() => {
+      fakeServices.system.canOpenUrls = false;
+    });
+    await getButton(page, context.t('contact:email.action')).click();
+    await page.getByText(context.t('contact:email.unavailable')).waitFor();
+    return page;
+  },
 });

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import type { BookingDraft } from '@/domain/booking/bookingDraft';
 import { toGoodsValues } from '@/domain/booking/goodsForm';
 import { toParcelValues } from '@/domain/booking/parcelForm';
+import { durationsMs } from '@/theme/tokens';
 
 import {
   createAccount,
@@ -12,6 +13,7 @@ import {
   RECEIVER_ADDRESS,
   SENDER_ADDRESS,
 } from '../../tests/support/api';
+import { scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { setAirplaneMode } from '../support/fixtures';
 
@@ -21,25 +23,23 @@ const LONG_RECEIVER = {
   contact_name: 'Công Tằng Tôn Nữ Nguyễn Thị Hoàng Mai Phương',
   line: '2-7-1 Nanba, Chuo-ku, Namba Parks Tower 21F, phòng 2104',
 };
-const DECLARED_GOODS = toGoodsValues(
-  {
-    goods_description: '2 áo len, sạc dự phòng',
-    declaration: {
-      purpose: 'sale',
-      lines: [{ description: 'Sweater', quantity: 2, unit_value_vnd: 350_000, hs_code: '6110' }],
-    },
+const DECLARED_GOODS = toGoodsValues({
+  goods_description: '2 áo len, sạc dự phòng',
+  declaration: {
+    purpose: 'sale',
+    lines: [{ description: 'Sweater', quantity: 2, unit_value_vnd: 350_000, hs_code: '6110' }],
   },
-  'vi',
-);
+});
 
 /** Opens Booking on a stored draft, as after a restart, for an account with one saved address. */
 async function openDraft(
   { openApp, t }: ScreenContext,
   change: Partial<BookingDraft> & Pick<BookingDraft, 'step'>,
-  { weightKg = 2, hasReplacement = false, isQuoteGone = false } = {},
+  { weightKg = 2, hasReplacement = false, isQuoteGone = false, hasScan = false } = {},
 ): Promise<Page> {
   const session = await createAccount();
   await createOrder(session, { save_address: true });
+  if (hasScan) await scanSamplePhoto(session);
   const quote = await createQuote(session, { weight_kg: weightKg });
   const draft: BookingDraft = {
     orderId: randomUUID(),
@@ -51,7 +51,7 @@ async function openDraft(
     parcel: toParcelValues(quote, 'vi'),
     quote: isQuoteGone ? { ...quote, id: randomUUID() } : quote,
     mode: 'air',
-    goods: toGoodsValues({ goods_description: '2 áo len' }, 'vi'),
+    goods: toGoodsValues({ goods_description: '2 áo len' }),
     ...change,
   };
   const entry = {
@@ -75,6 +75,23 @@ async function pressAndWait(page: Page, buttonName: string, expectedText: string
   return page;
 }
 
+/** Keeps each timeout of `durationMs` from firing, so that a passing screen stays for its capture. */
+async function holdTimeouts(page: Page, durationMs: number): Promise<void> {
+  await page.evaluate((heldDurationMs) => {
+    const { setTimeout } = window;
+    Reflect.set(window, 'setTimeout', (callback: () => void, delayMs?: number) =>
+      delayMs === heldDurationMs ? 0 : setTimeout(callback, delayMs),
+    );
+  }, durationMs);
+}
+
+async function openScanPicker(context: ScreenContext): Promise<Page> {
+  const page = await openDraft(context, { step: 'goods' }, { hasScan: true });
+  await page.getByRole('button', { name: context.t('booking:scan.link') }).click();
+  await page.getByRole('dialog').getByRole('button').nth(1).waitFor();
+  return page;
+}
+
 describeScreens('booking', {
   destination: (context) => openDraft(context, { step: 'destination', receiver: EMPTY_ADDRESS }),
 
@@ -95,7 +112,7 @@ describeScreens('booking', {
   },
 
   goods: (context) =>
-    openDraft(context, { step: 'goods', goods: toGoodsValues({ goods_description: '' }, 'vi') }),
+    openDraft(context, { step: 'goods', goods: toGoodsValues({ goods_description: '' }) }),
 
   async 'goods with a prohibited item'(context) {
     const page = await openDraft(context, { step: 'goods', goods: DECLARED_GOODS });
@@ -115,6 +132,15 @@ describeScreens('booking', {
     return pressAndWait(page, context.t('booking:scan.link'), context.t('booking:scan.emptyHint'));
   },
 
+  'scan picker': openScanPicker,
+
+  async 'linked scan'(context) {
+    const page = await openScanPicker(context);
+    await page.getByRole('dialog').getByRole('button').nth(1).click();
+    await page.getByText(context.t('booking:scan.linked')).waitFor();
+    return page;
+  },
+
   review: (context) => openDraft(context, { step: 'review' }),
 
   async 'review with a prohibited item and long values'(context) {
@@ -128,6 +154,13 @@ describeScreens('booking', {
     const { t } = context;
     const page = await openDraft(context, { step: 'review' }, { isQuoteGone: true });
     return pressAndWait(page, t('booking:review.confirm'), t('booking:review.newPriceTitle'));
+  },
+
+  async celebration(context) {
+    const { t } = context;
+    const page = await openDraft(context, { step: 'review' });
+    await holdTimeouts(page, durationsMs.celebration);
+    return pressAndWait(page, t('booking:review.confirm'), t('booking:created.title'));
   },
 
   async offline(context) {

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { i18n } from '@/i18n';
 import type { vi } from '@/i18n/vi';
+import { MAX_FONT_SCALE, typeScale } from '@/theme/tokens';
 
 import { SCREENSHOT_DIRECTORY, writeContactSheets } from './contactSheets';
 import { expect, test, type OpenAppOptions } from './fixtures';
@@ -22,7 +23,6 @@ type OpenState = (context: ScreenContext) => Promise<Page>;
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
-const LARGE_FONT_SCALE = 1.6;
 
 /** A screenshot has no condition to wait on for the end of a JavaScript animation. */
 const ANIMATION_MS = 800;
@@ -39,15 +39,18 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
 }
 
-/** The browser has no system font scale, so this enlarges each text as a phone would. */
-function scaleFonts(scale: number): void {
-  const texts = [...document.querySelectorAll<HTMLElement>('[dir], span, input, textarea')]
-    .filter((element) => element.style.fontSize && !element.closest('[role=tablist]'))
-    .map(({ style }) => style);
-  for (const style of texts) {
-    style.fontSize = `${parseFloat(style.fontSize) * scale}px`;
-    style.lineHeight &&= `${parseFloat(style.lineHeight) * scale}px`;
-  }
+/** The browser has no system font scale, so these rules enlarge each text as a phone would. */
+function createLargeTextCss(): string {
+  const createRule = (property: string, size: number) =>
+    `[style*="${property}: ${size}px"]:not([role=tablist] *) {
+      ${property}: ${size * MAX_FONT_SCALE}px !important
+    }`;
+  return Object.values(typeScale)
+    .flatMap(({ fontSize, lineHeight }) => [
+      createRule('font-size', fontSize),
+      createRule('line-height', lineHeight),
+    ])
+    .join('\n');
 }
 
 async function captureVariants(page: Page, directory: string, fileName: string): Promise<void> {
@@ -65,7 +68,7 @@ async function captureVariants(page: Page, directory: string, fileName: string):
   await captureVariant('light-320', REPAINT_MS);
   await page.setViewportSize(REGULAR_VIEWPORT);
   await page.waitForTimeout(REPAINT_MS);
-  await page.evaluate(scaleFonts, LARGE_FONT_SCALE);
+  await page.addStyleTag({ content: createLargeTextCss() });
   await captureVariant('large-text', ANIMATION_MS);
 }
 

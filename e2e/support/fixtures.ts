@@ -28,6 +28,16 @@ function createStorageEntries(language: Language, session?: Session) {
   return Object.entries(entries).map(([name, value]) => ({ name, value }));
 }
 
+/**
+ * Chromium drops the `change` event of a media query whose `matches` is read before the next frame.
+ * A render does that, so this answers each read from a new query.
+ */
+function preserveMediaQueryEvents(): void {
+  const matchMedia = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(matchMedia(query), 'matches', { get: () => matchMedia(query).matches });
+}
+
 /** `openApp` opens the app on a separate phone at each call. An uncaught error fails the test. */
 export const test = baseTest.extend<{ openApp(options?: OpenAppOptions): Promise<Page> }>({
   async openApp({ browser, baseURL }, provide) {
@@ -42,6 +52,7 @@ export const test = baseTest.extend<{ openApp(options?: OpenAppOptions): Promise
           ...contextOptions,
         });
         contexts.push(context);
+        await context.addInitScript(preserveMediaQueryEvents);
         const page = await context.newPage();
         page.on('pageerror', (error) => pageErrors.push(error));
         await prepare?.(page);
