@@ -5,7 +5,7 @@ import { listDestinations, requestCode } from '@/api/generated';
 
 import { reportNetInfoState, setAirplaneMode } from '../../../tests/support/device';
 import { installStubServer, sendJson } from '../../../tests/support/stubServer';
-import { startConnectivityMonitor, useIsOffline } from './connectivity';
+import { probeServer, startConnectivityMonitor, useIsOffline } from './connectivity';
 
 const server = installStubServer();
 
@@ -40,6 +40,32 @@ test('a 5xx raises Offline, which clears when the server is ready again', async 
 
   server.respond = (response) => sendJson(response, 200, {});
   await waitFor(() => expect(isOffline.current).toBe(false));
+});
+
+test('an endpoint that keeps failing on a ready server raises Offline only once', async () => {
+  const isOffline = renderIsOffline();
+  server.respond = (response) => sendJson(response, response.req.url === '/readyz' ? 200 : 500, {});
+  const failRequest = () =>
+    act(() => expect(listDestinations()).rejects.toMatchObject({ status: 500 }));
+  await failRequest();
+  await act(probeServer);
+
+  await failRequest();
+
+  expect(isOffline.current).toBe(false);
+});
+
+test('a server that fails again right after its recovery raises Offline', async () => {
+  const isOffline = renderIsOffline();
+  await setAirplaneMode(true);
+  await waitFor(() => expect(isOffline.current).toBe(true));
+  await setAirplaneMode(false);
+  await waitFor(() => expect(isOffline.current).toBe(false));
+
+  server.respond = (response) => sendJson(response, 503, {});
+  await act(() => expect(listDestinations()).rejects.toMatchObject({ status: 503 }));
+
+  await waitFor(() => expect(isOffline.current).toBe(true));
 });
 
 test('a 4xx does not raise Offline', async () => {

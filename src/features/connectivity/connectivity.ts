@@ -9,6 +9,8 @@ import { config } from '@/config';
 
 const PROBE_INTERVAL_MS = 3_000;
 const PROBE_TIMEOUT_MS = 5_000;
+/** Queries refetch on recovery. A 5xx this soon after it is one endpoint's, on a ready server. */
+const RECOVERY_PERIOD_MS = 5_000;
 
 const getProbeUrl = () => `${config.apiBaseUrl}/readyz`;
 
@@ -27,6 +29,7 @@ function setOffline(isOffline: boolean): void {
 
 let probeTimer: ReturnType<typeof setTimeout> | undefined;
 let probeController: AbortController | undefined;
+let recoveryTime = 0;
 
 function cancelProbe(): void {
   clearTimeout(probeTimer);
@@ -45,6 +48,7 @@ export async function probeServer(): Promise<void> {
   probeController = new AbortController();
   try {
     await axios.get(getProbeUrl(), { timeout: PROBE_TIMEOUT_MS, signal: probeController.signal });
+    if (useConnectivity.getState().isOffline) recoveryTime = Date.now();
     setOffline(false);
   } catch (error) {
     if (!axios.isCancel(error)) enterOffline();
@@ -70,8 +74,9 @@ export function startConnectivityMonitor(): () => void {
 
   const unsubscribeFromFailures = subscribeToFailures((error) => {
     if (useConnectivity.getState().isOffline) return;
-    if (error.isUnreachable) enterOffline();
-    else if (error.code === 'timeout') void probeServer();
+    const isRepeated = error.status !== undefined && Date.now() - recoveryTime < RECOVERY_PERIOD_MS;
+    if (error.isUnreachable && !isRepeated) enterOffline();
+    else if (error.isUnreachable || error.code === 'timeout') void probeServer();
   });
 
   const appStateSubscription = AppState.addEventListener('change', (state) => {
@@ -85,5 +90,6 @@ export function startConnectivityMonitor(): () => void {
     appStateSubscription.remove();
     cancelProbe();
     setOffline(false);
+    recoveryTime = 0;
   };
 }
