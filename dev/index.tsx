@@ -10,6 +10,7 @@ import { system } from '@/device/adapters/system';
 import type { HtmlDocument, Services } from '@/device/services';
 
 import { createFakeServices } from './fakes/services';
+import { simulateFontScale } from './fontScale';
 
 const fakeServices = createFakeServices({
   samplePhoto: {
@@ -20,6 +21,8 @@ const fakeServices = createFakeServices({
   readImage: async (uri) => (await fetch(uri)).blob(),
 });
 globalThis.fakeServices = fakeServices;
+
+simulateFontScale();
 
 // A phone grows a multiline field with its text, which a browser does only on request.
 document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { SavedAddress } from '@/api/generated';
 import { DeleteAddressSheet } from '@/components/addresses/DeleteAddressSheet';
 import { SavedAddressCard } from '@/components/addresses/SavedAddressCard';
+import { SavedAddressListSkeleton } from '@/components/addresses/SavedAddressListSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PaginatedList } from '@/components/ui/PaginatedList';
@@ -49,6 +50,7 @@ export default function SavedAddressesScreen() {
             onRebook={() => rebookAddress(address)}
           />
         )}
+        skeleton={<SavedAddressListSkeleton />}
         empty={<EmptyState title={t('list.emptyTitle')} message={t('list.emptyMessage')} />}
       />
       {deletion && (

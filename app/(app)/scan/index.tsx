@@ -14,6 +14,7 @@ import { NameCheck, NameCheckActions } from '@/components/scan/NameCheck';
 import { PhotoActions } from '@/components/scan/PhotoActions';
 import { PhotoScanIntro } from '@/components/scan/PhotoScanIntro';
 import { RecentScans } from '@/components/scan/RecentScans';
+import { UnsentScanBanner } from '@/components/scan/UnsentScanBanner';
 import { playHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -79,6 +80,7 @@ export default function ScanCargoScreen() {
       />
       {mode === 'photo' ? (
         <>
+          <UnsentScanBanner />
           {isCameraDenied ? (
             <CameraNotice
               title={t('camera.permission.title')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CountryField } from '@/components/country/CountryField';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { NO_COORDINATES } from '@/domain/addresses/addressForm';
 import type { AddressBinding } from '@/features/addresses/bindAddress';
@@ -89,12 +90,20 @@ function PostalFields({ address, countryCode }: { address: AddressBinding; count
   const example = destination?.postcode_example;
 
   return (
-    <View className="flex-row gap-3">
+    <FieldRow
+      control={address.control}
+      labels={{
+        [address.getPath('region')]: t('form.region'),
+        [address.getPath('postcode')]: t('form.postcode'),
+      }}
+      errorMessages={example ? { invalid_postcode: t('form.invalidPostcode', { example }) } : {}}
+    >
       <FormTextField
         control={address.control}
         name={address.getPath('region')}
         label={t('form.region')}
         placeholder={destination?.has_regions === false ? t('form.optional') : undefined}
+        isErrorHidden
         className="flex-1"
         autoCapitalize="words"
         autoComplete="off"
@@ -108,7 +117,7 @@ function PostalFields({ address, countryCode }: { address: AddressBinding; count
         name={address.getPath('postcode')}
         label={t('form.postcode')}
         placeholder={example ?? (destination && t('form.optional'))}
-        errorMessages={example ? { invalid_postcode: t('form.invalidPostcode', { example }) } : {}}
+        isErrorHidden
         className="flex-1"
         keyboardType={example && /^[\d -]+$/.test(example) ? 'numbers-and-punctuation' : 'default'}
         autoCapitalize="characters"
@@ -116,6 +125,6 @@ function PostalFields({ address, countryCode }: { address: AddressBinding; count
         autoCorrect={false}
         returnKeyType="done"
       />
-    </View>
+    </FieldRow>
   );
 }

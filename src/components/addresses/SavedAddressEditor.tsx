@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import { savedAddressFormSchema, toAddressValues } from '@/domain/addresses/addressForm';
+import { formatPhone } from '@/domain/format/formatPhone';
 import { bindAddress } from '@/features/addresses/bindAddress';
 import { useApiForm } from '@/features/forms/useApiForm';
 
@@ -30,7 +31,11 @@ export function SavedAddressEditor({ title, savedAddress, onSave }: SavedAddress
   const { t } = useTranslation('addresses');
   const apiForm = useApiForm({
     schema: savedAddressFormSchema,
-    defaultValues: { ...toAddressValues(savedAddress), label: savedAddress?.label ?? '' },
+    defaultValues: {
+      ...toAddressValues(savedAddress),
+      phone: formatPhone(savedAddress?.phone ?? ''),
+      label: savedAddress?.label ?? '',
+    },
     async onSubmit(input) {
       await onSave(input);
       playHaptic('success');

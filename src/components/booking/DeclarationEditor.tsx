@@ -14,6 +14,7 @@ import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -126,19 +127,27 @@ function LineCard({ form, index, onRemove }: LineCardProps) {
         {...getFieldProps('description', 'quantity')}
         label={t('declaration.description')}
       />
-      <View className="flex-row gap-3">
+      <FieldRow
+        control={form.control}
+        labels={{
+          [`declaration.lines.${index}.quantity`]: t('declaration.quantity'),
+          [`declaration.lines.${index}.unit_value_vnd`]: t('declaration.unitValue'),
+        }}
+      >
         <FormTextField
           {...getFieldProps('quantity', 'unit_value_vnd')}
           label={t('declaration.quantity')}
+          isErrorHidden
           inputMode="numeric"
           className="flex-1"
         />
         <AmountField
           {...getFieldProps('unit_value_vnd')}
           label={t('declaration.unitValue')}
+          isErrorHidden
           className="flex-[2]"
         />
-      </View>
+      </FieldRow>
       <FormTextField
         {...getFieldProps('hs_code')}
         label={t('declaration.hsCode')}

@@ -111,6 +111,7 @@ export function ChatFeed({ items, query, header, onViewImage, onBook }: ChatFeed
           <Appear effect="zoom">
             {seenRevision === revision ? (
               <IconButton
+                variant="primary"
                 icon={ArrowDown}
                 label={t('feed.scrollToNewest')}
                 onPress={scrollToNewest}

@@ -15,6 +15,10 @@ import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
 import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
+import { useFontScale } from '@/theme/useFontScale';
+
+/** Above this scale a price may not fit beside its service, so every price goes under it. */
+const MAX_INLINE_FONT_SCALE = 1.2;
 
 export type BookQuote = (quote: Quote, goodsDescription: string) => void;
 
@@ -96,10 +100,13 @@ function QuoteCard({ quote, onBook }: { quote: Quote; onBook: (quote: Quote) => 
 function OptionRow({ option }: { option: QuoteOption }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const isStacked = useFontScale() > MAX_INLINE_FONT_SCALE;
   return (
     <View accessible className="flex-row items-center gap-2">
       <Icon icon={modeAppearances[option.mode].icon} color="textMuted" />
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1">
+      <View
+        className={`flex-1 ${isStacked ? '' : 'flex-row flex-wrap items-center justify-between gap-x-1'}`}
+      >
         <View>
           <Text variant="caption" weight="medium">
             {t(`mode.${option.mode}`)}
@@ -108,7 +115,7 @@ function OptionRow({ option }: { option: QuoteOption }) {
             {formatTransitDays(option)}
           </Text>
         </View>
-        <Text weight="bold" className="ml-auto">
+        <Text weight="bold" className={isStacked ? '' : 'ml-auto'}>
           {formatVnd(option.price_vnd, language)}
         </Text>
       </View>

@@ -15,26 +15,36 @@ export function CarrierCard({ order }: { order: Order }) {
   const { t } = useTranslation('orders');
   const { carrier, tracking_number: trackingNumber } = order;
   if (!carrier && !trackingNumber) return null;
-  const caption = trackingNumber
-    ? [t('carrier.number'), carrier].filter(Boolean).join(' · ')
-    : t('carrier.title');
   return (
-    <Card className="flex-row items-center gap-3">
-      <IconTile icon={Truck} tone="primary" />
-      <View accessible className="flex-1">
-        <Text variant="caption" color="textMuted">
-          {caption}
-        </Text>
-        <Text weight="semibold" selectable>
-          {trackingNumber || carrier}
-        </Text>
+    <Card className="gap-3">
+      <View accessible className="flex-row items-center gap-3">
+        <IconTile icon={Truck} tone="primary" />
+        <View className="flex-1">
+          {carrier ? (
+            <Text variant="caption" color="textMuted">
+              {t('carrier.title')}
+            </Text>
+          ) : null}
+          <Text weight="semibold">{carrier || t('carrier.title')}</Text>
+        </View>
       </View>
       {trackingNumber ? (
-        <IconButton
-          icon={Copy}
-          label={t('carrier.copy')}
-          onPress={() => void copyText(trackingNumber)}
-        />
+        <View className="flex-row items-center rounded-field bg-surface-muted py-1.5 pl-3">
+          <View accessible className="flex-1">
+            <Text variant="caption" color="textMuted">
+              {t('carrier.number')}
+            </Text>
+            <Text weight="semibold" maxFontScale={1.3} selectable>
+              {trackingNumber}
+            </Text>
+          </View>
+          <IconButton
+            variant="plain"
+            icon={Copy}
+            label={t('carrier.copy')}
+            onPress={() => void copyText(trackingNumber)}
+          />
+        </View>
       ) : null}
     </Card>
   );

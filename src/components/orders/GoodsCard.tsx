@@ -60,7 +60,7 @@ function DeclarationRow({ line }: { line: DeclarationLine }) {
         <Text variant="caption" color="textMuted">
           {formatNumber(line.quantity, language)} × {formatVnd(line.unit_value_vnd, language)}
         </Text>
-        <Text variant="caption" weight="medium">
+        <Text variant="caption" weight="medium" className="ml-auto">
           {formatVnd(calculateLineValue(line), language)}
         </Text>
       </View>

@@ -11,6 +11,8 @@ import { formatDateTime } from '@/domain/format/formatDate';
 import { formatVnd } from '@/domain/format/formatNumber';
 import { buildTimeline, type TimelineEntry } from '@/domain/orders/orderTimeline';
 import { useLanguage } from '@/i18n/useLanguage';
+import { typeScale } from '@/theme/tokens';
+import { useFontScale } from '@/theme/useFontScale';
 
 const MARKER_CLASS_NAMES: Record<TimelineEntry['kind'], string> = {
   completed: 'bg-primary-fill',
@@ -47,6 +49,8 @@ function TimelineRow({ entry, nextEntry }: { entry: TimelineEntry; nextEntry?: T
   const { t } = useTranslation('orders');
   const language = useLanguage();
   const { kind, at, note, confirmed_vnd: priceVnd } = entry;
+  // Keeps the marker centred on the title's first line as the text grows.
+  const markerOffset = (typeScale.body.lineHeight * (useFontScale() - 1)) / 2;
   const isUpcoming = kind === 'upcoming';
   const updateTitle = t(priceVnd === undefined ? 'timeline.note' : 'timeline.priceUpdate');
   const title = kind === 'update' ? updateTitle : t(`milestone.${entry.status}`);
@@ -57,7 +61,7 @@ function TimelineRow({ entry, nextEntry }: { entry: TimelineEntry; nextEntry?: T
       accessibilityLabel={isUpcoming ? t('timeline.upcoming', { milestone: title }) : undefined}
       className="flex-row gap-3"
     >
-      <View className="items-center">
+      <View className="items-center" style={{ top: markerOffset }}>
         <TimelineMarker kind={kind} />
         {nextEntry && (
           <View

@@ -52,11 +52,13 @@ export function PriceCard({ order }: { order: Order }) {
           <DetailRow {...estimate} />
           <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Text color="textMuted">{t('price.difference')}</Text>
-            <StatusChip
-              label={t(isHigher ? 'price.higher' : 'price.lower', { amount })}
-              tone={isHigher ? 'warning' : 'success'}
-              icon={isHigher ? ArrowUp : ArrowDown}
-            />
+            <View className="ml-auto max-w-full">
+              <StatusChip
+                label={t(isHigher ? 'price.higher' : 'price.lower', { amount })}
+                tone={isHigher ? 'warning' : 'success'}
+                icon={isHigher ? ArrowUp : ArrowDown}
+              />
+            </View>
           </View>
           {note ? (
             <View accessible className="mt-1 rounded-field bg-surface-muted px-3 py-2.5">

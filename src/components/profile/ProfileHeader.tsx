@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { User } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Hero';
-import { Icon, type IconComponent } from '@/components/ui/Icon';
+import { LineIcon, type IconComponent } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { formatAddress } from '@/domain/format/formatAddress';
 import { formatPhone } from '@/domain/format/formatPhone';
@@ -58,9 +58,7 @@ export function ProfileHeader({ user, onEdit }: { user: User; onEdit: () => void
 function DetailLine({ icon, text }: { icon: IconComponent; text: string }) {
   return (
     <View className="flex-row gap-2">
-      <View className="pt-0.5">
-        <Icon icon={icon} color="heroTextMuted" size={15} />
-      </View>
+      <LineIcon icon={icon} color="heroTextMuted" size={15} />
       <Text variant="caption" color="onFill" numberOfLines={3} className="flex-1">
         {text}
       </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { NumberStepper } from '@/components/ui/NumberStepper';
 import { Text } from '@/components/ui/Text';
@@ -16,37 +17,34 @@ const SIDES = ['length', 'width', 'height'] as const;
 export function ParcelFields({ form, submit }: Pick<QuoteForm, 'form' | 'submit'>) {
   const { t } = useTranslation('quote');
   const packages = useController({ control: form.control, name: 'packages' });
-  // The fields are too narrow for a message, so each row shows its first one at full width.
   const { errors } = useFormState({ control: form.control });
   const sideError = SIDES.map((side) => errors.dimensions_cm?.[side]).find(Boolean);
 
   return (
     <>
-      <Field label={t('form.weight')} isLabelHidden error={translateFieldError(errors.weight_kg)}>
-        <View className="flex-row gap-3">
-          <FormTextField
-            control={form.control}
-            name="weight_kg"
-            label={t('form.weight')}
-            suffix="kg"
-            isErrorHidden
-            inputMode="decimal"
-            autoComplete="off"
-            returnKeyType="done"
-            onSubmitEditing={submit}
-            className="flex-1"
-          />
-          <NumberStepper
-            label={t('form.packages')}
-            value={packages.field.value}
-            onChange={packages.field.onChange}
-            error={translateFieldError(packages.fieldState.error)}
-            min={1}
-            max={MAX_PACKAGE_COUNT}
-            className="min-w-32 flex-1"
-          />
-        </View>
-      </Field>
+      <FieldRow control={form.control} labels={{ weight_kg: t('form.weight') }}>
+        <FormTextField
+          control={form.control}
+          name="weight_kg"
+          label={t('form.weight')}
+          suffix="kg"
+          isErrorHidden
+          inputMode="decimal"
+          autoComplete="off"
+          returnKeyType="done"
+          onSubmitEditing={submit}
+          className="flex-1"
+        />
+        <NumberStepper
+          label={t('form.packages')}
+          value={packages.field.value}
+          onChange={packages.field.onChange}
+          error={translateFieldError(packages.fieldState.error)}
+          min={1}
+          max={MAX_PACKAGE_COUNT}
+          className="min-w-32 flex-1"
+        />
+      </FieldRow>
       <Field label={t('form.dimensions')} error={translateFieldError(sideError)}>
         <View className="flex-row gap-1">
           {SIDES.map((side, index) => {
@@ -61,6 +59,7 @@ export function ParcelFields({ form, submit }: Pick<QuoteForm, 'form' | 'submit'
                   isLabelHidden
                   isErrorHidden
                   isCentered
+                  maxFontScale={1.2}
                   inputMode="decimal"
                   autoComplete="off"
                   returnKeyType={nextSide ? 'next' : 'done'}

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SkeletonCards } from '@/components/ui/Skeleton';
-import { useUnsentScanId } from '@/features/scan/scanAttempts';
 import { openScan, openScanHistory } from '@/features/scan/scanNavigation';
 import { useScanList } from '@/features/scan/scanQueries';
 
@@ -17,17 +15,9 @@ const RECENT_SCAN_COUNT = 3;
 export function RecentScans() {
   const { t } = useTranslation('scan');
   const { data: scans = [], isPending, isSuccess } = useScanList();
-  const unsentScanId = useUnsentScanId();
 
   return (
     <>
-      {unsentScanId && (
-        <Banner
-          tone="warning"
-          message={t('history.unsent')}
-          action={{ label: t('history.openUnsent'), onPress: () => openScan(unsentScanId) }}
-        />
-      )}
       {isPending && <SkeletonCards count={1} />}
       {isSuccess && scans.length === 0 && (
         <EmptyState

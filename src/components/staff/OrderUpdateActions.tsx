@@ -33,10 +33,11 @@ export function OrderUpdateActions({ status, update }: OrderUpdateActionsProps) 
   return (
     <>
       <OrderUpdateError code={update.formErrorCode} currentStatus={status} />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         {targetStatus && hasChanges && (
           <Button
             variant="secondary"
+            className="grow"
             label={t('order.saveOnly')}
             accessibilityLabel={t('order.saveOnlyLabel')}
             isDisabled={isOffline || isSubmitting}
@@ -44,7 +45,7 @@ export function OrderUpdateActions({ status, update }: OrderUpdateActionsProps) 
           />
         )}
         <Button
-          className="flex-1"
+          className="max-w-full grow"
           label={getLabel()}
           icon={isInCooldown ? Check : undefined}
           isLoading={isSubmitting}

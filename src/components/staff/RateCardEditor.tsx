@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { RateCard } from '@/api/generated';
 import { AmountField } from '@/components/ui/AmountField';
 import { Card } from '@/components/ui/Card';
+import { FieldRow } from '@/components/ui/FieldRow';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getCountryName } from '@/domain/country';
@@ -61,7 +61,7 @@ export function RateCardEditor({ cardKey, card }: RateCardEditorProps) {
   const dayProps = {
     className: 'flex-1',
     suffix: t('rates.days'),
-    errorMessages: { invalid_number: t('rates.invalidDays') },
+    isErrorHidden: true,
   };
 
   return (
@@ -94,7 +94,11 @@ export function RateCardEditor({ cardKey, card }: RateCardEditorProps) {
       </Card>
       <SectionHeader title={t('rates.transit')} />
       <Card>
-        <View className="flex-row gap-3">
+        <FieldRow
+          control={control}
+          labels={{ transit_min: t('rates.transitMin'), transit_max: t('rates.transitMax') }}
+          errorMessages={{ invalid_number: t('rates.invalidDays') }}
+        >
           <FormTextField
             {...bindField('transit_min', 'transit_max')}
             {...dayProps}
@@ -105,7 +109,7 @@ export function RateCardEditor({ cardKey, card }: RateCardEditorProps) {
             {...dayProps}
             label={t('rates.transitMax')}
           />
-        </View>
+        </FieldRow>
       </Card>
       {card && <LastEdit record={card} />}
     </EditorScreen>

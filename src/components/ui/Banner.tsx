@@ -10,7 +10,7 @@ import { toneColors } from '@/theme/tones';
 import { usePalette } from '@/theme/usePalette';
 
 import { Appear } from './Appear';
-import { Icon, type IconComponent } from './Icon';
+import { type IconComponent, LineIcon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -44,7 +44,12 @@ export function Banner({ tone = 'info', title, message, icon, action }: BannerPr
         style={{ backgroundColor: palette[background] }}
       >
         <View className="flex-1 flex-row gap-2.5 py-3">
-          <Icon icon={icon ?? defaultIcon} color={foreground} size={title ? 22 : 18} />
+          <LineIcon
+            variant={title ? 'body' : 'caption'}
+            icon={icon ?? defaultIcon}
+            color={foreground}
+            size={title ? 22 : 18}
+          />
           <View className="flex-1">
             {title ? (
               <Text weight="semibold" color={foreground}>

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
+import { LineIcon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -39,9 +39,7 @@ export function Field({
       {children}
       {message ? (
         <View role="alert" className="flex-row gap-1.5">
-          <View className="pt-0.5">
-            <Icon icon={CircleAlert} color="danger" size={15} />
-          </View>
+          <LineIcon icon={CircleAlert} color="danger" size={15} />
           <Text variant="caption" color="danger" className="flex-1">
             {message}
           </Text>

@@ -3,24 +3,27 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { fontFamilies, MAX_FONT_SCALE, typeScale } from '@/theme/tokens';
+import { fontFamilies, typeScale } from '@/theme/tokens';
+import { useFontScale } from '@/theme/useFontScale';
 import { usePalette } from '@/theme/usePalette';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
+  maxFontScale?: number;
 }
 
 /**
  * A borderless text input in the app's font. Inside a sheet it registers as the keyboard's target,
  * which @gorhom/bottom-sheet requires of a custom input before it moves above the keyboard.
  */
-export function Input({ onFocus, onBlur, style, ...props }: InputProps) {
+export function Input({ maxFontScale, onFocus, onBlur, style, ...props }: InputProps) {
   const { t } = useTranslation();
   const palette = usePalette();
+  const fontScale = useFontScale(maxFontScale);
   const keyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   return (
     <TextInput
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      allowFontScaling={false}
       placeholderTextColor={palette.textMuted}
       cursorColor={palette.primary}
       // iOS number pads have no return key. React Native adds a button, by default in English.
@@ -31,7 +34,7 @@ export function Input({ onFocus, onBlur, style, ...props }: InputProps) {
         {
           color: palette.text,
           fontFamily: fontFamilies.regular,
-          fontSize: typeScale.control.fontSize,
+          fontSize: typeScale.control.fontSize * fontScale,
           outlineStyle: 'solid',
           outlineWidth: 0,
         },

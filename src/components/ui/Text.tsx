@@ -1,10 +1,7 @@
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  useWindowDimensions,
-} from 'react-native';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { fontFamilies, MAX_FONT_SCALE, typeScale, type ColorToken } from '@/theme/tokens';
+import { fontFamilies, typeScale, type ColorToken } from '@/theme/tokens';
+import { useFontScale } from '@/theme/useFontScale';
 import { usePalette } from '@/theme/usePalette';
 
 interface TextProps extends Omit<NativeTextProps, 'allowFontScaling' | 'maxFontSizeMultiplier'> {
@@ -19,14 +16,13 @@ export function Text({
   variant = 'body',
   weight,
   color = 'text',
-  maxFontScale = MAX_FONT_SCALE,
+  maxFontScale,
   style,
   ...props
 }: TextProps) {
   const palette = usePalette();
   const { fontSize, lineHeight, fontFamily } = typeScale[variant];
-  // Android would scale the line height uncapped and on another curve, which clips diacritics.
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const fontScale = useFontScale(maxFontScale);
   const fontStyle = {
     fontSize: fontSize * fontScale,
     lineHeight: lineHeight * fontScale,

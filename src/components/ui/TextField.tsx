@@ -43,7 +43,7 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const sizeClassName = inputProps.multiline ? 'max-h-48 min-h-24 py-3' : 'min-h-12 py-2';
+  const sizeClassName = inputProps.multiline ? 'my-2 max-h-44 min-h-20 py-1' : 'min-h-12 py-2';
 
   return (
     <Field
@@ -66,7 +66,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           secureTextEntry={secureTextEntry && !isRevealed}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 ${isCentered ? 'px-1' : 'px-3.5'} ${sizeClassName}`}
+          className={`min-w-0 flex-1 ${isCentered ? 'px-0' : 'px-3.5'} ${sizeClassName}`}
           style={isCentered && { textAlign: 'center' }}
           onFocus={(event) => {
             setIsFocused(true);

@@ -31,7 +31,7 @@ test('formatDate keeps the calendar day of a date without a time', () => {
 });
 
 test.each([
-  ['2027-01-11', '2027-01-13', '11–13\u00A0thg\u00A01'],
+  ['2027-01-11', '2027-01-13', '11–\u206013\u00A0thg\u00A01'],
   ['2027-01-11', '2027-01-11', '11\u00A0thg\u00A01'],
   ['2027-01-30', '2027-02-02', '30\u00A0thg\u00A01 – 2\u00A0thg\u00A02'],
 ])('formatDayRange formats %s to %s as %s', (start, end, expected) => {

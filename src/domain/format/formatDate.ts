@@ -4,6 +4,7 @@ import { formatRange, NO_BREAK_SPACE } from './formatNumber';
 
 // Every function takes ISO 8601 text and formats it in the device's time zone.
 
+const WORD_JOINER = '\u2060';
 const ENGLISH_MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** `new Date` reads a date without a time as UTC, which is the previous day west of Greenwich. */
@@ -55,7 +56,8 @@ export function formatDayRange(startIso: string, endIso: string, language: Langu
   if (start.getMonth() !== end.getMonth() || start.getFullYear() !== end.getFullYear()) {
     return `${formatDay(startIso, language)} – ${formatDay(endIso, language)}`;
   }
-  return `${formatRange(start.getDate(), end.getDate())}${NO_BREAK_SPACE}${formatMonth(end, language)}`;
+  const days = formatRange(start.getDate(), end.getDate()).replace('–', `–${WORD_JOINER}`);
+  return `${days}${NO_BREAK_SPACE}${formatMonth(end, language)}`;
 }
 
 /** A list row's timestamp: the time for today, the day for this year, otherwise the full date. */

@@ -9,7 +9,7 @@ export const auth: Translation<typeof source> = {
     en: 'English',
   },
   email: 'E-mail',
-  emailPlaceholder: 'e.g. name@example.com',
+  emailPlaceholder: 'e.g. lan@shop.vn',
   password: 'Password',
   passwordHint: 'At least 8 characters.',
   signIn: {

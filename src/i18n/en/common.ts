@@ -16,7 +16,7 @@ export const common: Translation<typeof source> = {
   loading: 'Loading',
   loadFailed: 'Could not load this',
   estimate: 'Estimate',
-  offline: { title: 'Offline.', message: 'No connection.' },
+  offline: { title: 'Offline.', message: 'Cannot connect.' },
   crash: {
     title: 'Something went wrong',
     message: 'Your orders are safe. Try again, or close and reopen the app.',

@@ -7,7 +7,7 @@ export const errors: Translation<typeof source> = {
   invalid_response: 'This could not be shown. Try again or update the app.',
   unknown: 'Something went wrong. Try again in a few minutes.',
   validation_failed: 'Some details are not right. Check what you entered.',
-  malformed_request: 'The details could not be sent. Try again or update the app.',
+  malformed_request: 'That did not work. Try again or update the app.',
   body_too_large: 'This is too much to send. Shorten it.',
   unauthenticated: 'You were signed out. Sign in again.',
   forbidden: 'This is for consultants. Sign in with a consultant account.',

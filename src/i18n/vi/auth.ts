@@ -6,7 +6,7 @@ export const auth = {
     en: 'English',
   },
   email: 'E-mail',
-  emailPlaceholder: 'Ví dụ: ten@example.com',
+  emailPlaceholder: 'Ví dụ: lan@shop.vn',
   password: 'Mật khẩu',
   passwordHint: 'Ít nhất 8 ký tự.',
   signIn: {

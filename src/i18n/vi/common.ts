@@ -19,7 +19,7 @@ export const common = {
   loading: 'Đang tải',
   loadFailed: 'Chưa tải được',
   estimate: 'Ước tính',
-  offline: { title: 'Ngoại tuyến.', message: 'Chưa có kết nối.' },
+  offline: { title: 'Ngoại tuyến.', message: 'Mất kết nối.' },
   crash: {
     title: 'Ứng dụng gặp trục trặc',
     message: 'Đơn hàng của bạn vẫn còn nguyên. Hãy thử lại, hoặc đóng rồi mở lại ứng dụng.',

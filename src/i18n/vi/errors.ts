@@ -10,7 +10,7 @@ export const errors = {
   invalid_response: 'Chưa hiển thị được nội dung này. Hãy thử lại hoặc cập nhật ứng dụng.',
   unknown: 'Có trục trặc. Hãy thử lại sau ít phút.',
   validation_failed: 'Có mục chưa đúng. Hãy kiểm tra lại thông tin đã nhập.',
-  malformed_request: 'Chưa gửi được thông tin. Hãy thử lại hoặc cập nhật ứng dụng.',
+  malformed_request: 'Chưa thực hiện được. Hãy thử lại hoặc cập nhật ứng dụng.',
   body_too_large: 'Nội dung dài quá nên chưa gửi được. Hãy bớt lại.',
   unauthenticated: 'Bạn đã bị đăng xuất. Hãy đăng nhập lại.',
   forbidden: 'Mục này chỉ dành cho tư vấn viên. Hãy đăng nhập bằng tài khoản tư vấn viên.',

@@ -1,0 +1,11 @@
+import { useWindowDimensions } from 'react-native';
+
+import { MAX_FONT_SCALE } from './tokens';
+
+/**
+ * Returns the system's font scale, up to `maxFontScale`. Text applies it itself, because Android
+ * scales a line height uncapped and on another curve than the font, which clips diacritics.
+ */
+export function useFontScale(maxFontScale: number = MAX_FONT_SCALE): number {
+  return Math.min(useWindowDimensions().fontScale, maxFontScale);
+}
