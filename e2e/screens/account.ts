@@ -7,7 +7,8 @@ import {
   SENDER_ADDRESS,
 } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
-import { setAirplaneMode } from '../support/fixtures';
+import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
+import { pressAndWait, pressButton } from '../support/interactions';
 
 const LONG_PROFILE = {
   full_name: 'Công Tằng Tôn Nữ Nguyễn Thị Phương Quỳnh',
@@ -48,6 +49,19 @@ describeScreens('auth', {
     await getField(page, t('auth:email')).fill('lan.nguyen@example.com');
     return page;
   },
+  async 'sign in refused'({ openApp, t }) {
+    const page = await openApp();
+    await getField(page, t('auth:email')).fill((await createAccount()).user.email);
+    await getField(page, t('auth:password')).fill('sai mật khẩu');
+    return pressAndWait(page, t('auth:signIn.title'), t('errors:invalid_credentials'));
+  },
+  async 'sign up submitting'({ openApp, t }) {
+    const page = await openApp({ url: '/sign-up' });
+    await holdRequests(page, '/auth/sign-up');
+    await getField(page, t('auth:email')).fill('lan.nguyen@example.com');
+    await getField(page, t('auth:password')).fill('mật khẩu mới');
+    return pressButton(page, t('auth:signUp.submit'));
+  },
   async 'sign in offline'({ openApp, t }) {
     const page = await openApp();
     await getField(page, t('auth:email')).waitFor();
@@ -80,6 +94,14 @@ describeScreens('auth', {
     await getButton(page, context.t('auth:newPassword.skip')).waitFor();
     return page;
   },
+  async 'new password failed'(context) {
+    const { t } = context;
+    const { page, codeField, email } = await openCodeScreen(context);
+    await codeField.fill((await getMailedCode(email)) ?? '');
+    await getField(page, t('auth:newPassword.label')).fill('mật khẩu mới');
+    await refuseRequests(page, '/me/password');
+    return pressAndWait(page, t('auth:newPassword.submit'), t('errors:service_unavailable'));
+  },
   async 'profile setup'({ openApp, t }) {
     const page = await openApp({ session: await createAccountWithoutProfile() });
     await getButton(page, t('profile:setup.submit')).waitFor();
@@ -89,6 +111,12 @@ describeScreens('auth', {
 
 describeScreens('profile', {
   overview: (context) => openSignedIn(context, '/profile', context.t('profile:edit.title')),
+  async 'minimal profile'({ openApp, t }) {
+    const session = await createAccount({ default_address: undefined });
+    const page = await openApp({ session, url: '/profile' });
+    await pressButton(page, t('profile:edit.title'));
+    return pressAndWait(page, t('actions.save'), t('profile:edit.saved'));
+  },
   async settings(context) {
     const buttonName = context.t('profile:deletion.action');
     const page = await openSignedIn(context, '/profile', buttonName);
@@ -116,6 +144,18 @@ describeScreens('profile', {
   'verify e-mail': (context) => openProfileSheet(context, context.t('profile:verification.action')),
   'sign out': (context) => openProfileSheet(context, context.t('profile:signOut.action')),
   'delete account': (context) => openProfileSheet(context, context.t('profile:deletion.action')),
+  async 'code not sent'(context) {
+    const { t } = context;
+    const page = await openSignedIn(context, '/profile', t('profile:verification.action'));
+    await refuseRequests(page, '/auth/code', 429, 'code_rate_limited');
+    return pressAndWait(page, t('profile:verification.action'), t('errors:code_rate_limited'));
+  },
+  async 'account deletion failed'(context) {
+    const { t } = context;
+    const page = await openProfileSheet(context, t('profile:deletion.action'));
+    await refuseRequests(page, '/me');
+    return pressAndWait(page, t('profile:deletion.confirm'), t('errors:service_unavailable'));
+  },
   edit: (context) => openSignedIn(context, '/profile/edit', context.t('actions.save')),
   'change e-mail': (context) =>
     openSignedIn(context, '/profile/email', context.t('auth:requestCode.submit')),

@@ -5,6 +5,7 @@ import { saveAddress, type AddressInput } from '@/api/generated';
 import { callAs, createAccount, RECEIVER_ADDRESS } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
+import { pressAndWait, pressButton } from '../support/interactions';
 
 const ADDRESSES: AddressInput[] = [
   {
@@ -30,8 +31,6 @@ const ADDRESSES: AddressInput[] = [
     country_code: 'US',
   },
 ];
-
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name }).click();
 
 async function openPopulatedList({ openApp }: ScreenContext): Promise<Page> {
   const session = await createAccount();
@@ -91,6 +90,23 @@ describeScreens('addresses', {
     return page;
   },
 
+  async 'deletion failed'(context) {
+    const { t } = context;
+    const page = await openPopulatedList(context);
+    await pressButton(page, t('addresses:list.deleteFor', { name: 'Kevin Pham' }));
+    await refuseRequests(page, '/addresses/*');
+    return pressAndWait(page, t('addresses:deletion.confirm'), t('errors:service_unavailable'));
+  },
+
+  async 'row swiped'(context) {
+    const page = await openPopulatedList(context);
+    await page.getByText('Kevin Pham').hover({ position: { x: 200, y: 10 } });
+    await page.mouse.down();
+    await page.mouse.move(120, 90, { steps: 10 });
+    await page.mouse.up();
+    return page;
+  },
+
   async 'form suggestions'(context) {
     const page = await openNewAddress(context);
     await page.getByLabel(context.t('addresses:form.city')).fill('san jo');
@@ -109,6 +125,12 @@ describeScreens('addresses', {
     const message = 'Kevin Pham, 408 555 0134\n120 Main St, San Jose, CA 95112, USA';
     const page = await pasteText(context, message);
     await page.getByText(context.t('addresses:paste.done')).waitFor();
+    return page;
+  },
+
+  async 'paste too long'(context) {
+    const page = await pasteText(context, '120 Main St, San Jose. '.repeat(400));
+    await page.getByText(context.t('errors:too_long')).waitFor();
     return page;
   },
 

@@ -15,7 +15,8 @@ import {
 } from '../../tests/support/api';
 import { scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
-import { setAirplaneMode } from '../support/fixtures';
+import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
+import { pressAndWait, pressButton, scrollToText, waitForText } from '../support/interactions';
 
 const EMPTY_ADDRESS = { contact_name: '', phone: '', line: '', city: '', country_code: 'JP' };
 const LONG_RECEIVER = {
@@ -69,12 +70,6 @@ async function openDraft(
   return page;
 }
 
-async function pressAndWait(page: Page, buttonName: string, expectedText: string): Promise<Page> {
-  await page.getByRole('button', { name: buttonName }).click();
-  await page.getByText(expectedText).first().waitFor();
-  return page;
-}
-
 /** Keeps each timeout of `durationMs` from firing, so that a passing screen stays for its capture. */
 async function holdTimeouts(page: Page, durationMs: number): Promise<void> {
   await page.evaluate((heldDurationMs) => {
@@ -100,6 +95,22 @@ describeScreens('booking', {
     return pressAndWait(page, context.t('actions.continue'), context.t('errors:required'));
   },
 
+  async 'postcode error'(context) {
+    const receiver = { ...RECEIVER_ADDRESS, postcode: '12' };
+    const page = await openDraft(context, { step: 'destination', receiver });
+    await pressButton(page, context.t('actions.continue'));
+    await page.getByRole('alert').waitFor();
+    return scrollToText(page, context.t('addresses:form.line'));
+  },
+
+  async 'destination changed'(context) {
+    const { t } = context;
+    const page = await openDraft(context, { step: 'destination' });
+    await page.getByRole('button', { name: `${t('addresses:form.country')}: ` }).click();
+    await page.getByRole('radio', { name: 'Canada' }).click();
+    return waitForText(page, t('booking:destination.changed'));
+  },
+
   service: (context) => openDraft(context, { step: 'quote' }),
 
   contacts: (context) => openDraft(context, { step: 'contacts' }),
@@ -123,8 +134,29 @@ describeScreens('booking', {
   async declaration(context) {
     const page = await openDraft(context, { step: 'goods', goods: DECLARED_GOODS });
     await page.getByText(context.t('verdict.prohibited'), { exact: true }).waitFor();
-    await page.getByText(context.t('booking:declaration.total')).scrollIntoViewIfNeeded();
-    return page;
+    return scrollToText(page, context.t('booking:declaration.title'));
+  },
+
+  async 'declaration errors'(context) {
+    const { t } = context;
+    const page = await openDraft(context, { step: 'goods', goods: DECLARED_GOODS });
+    await page.getByLabel(t('booking:declaration.quantity')).fill('2..');
+    await pressAndWait(page, t('actions.continue'), t('errors:invalid_number'));
+    return scrollToText(page, t('booking:declaration.line', { number: 1 }));
+  },
+
+  async 'goods check loading'(context) {
+    const page = await openDraft(context, { step: 'goods' });
+    await holdRequests(page, '/customs/*');
+    await page.reload();
+    return waitForText(page, context.t('booking:goods.checkTitle'));
+  },
+
+  async 'goods check failed'(context) {
+    const page = await openDraft(context, { step: 'goods' });
+    await refuseRequests(page, '/customs/*', 400, 'malformed_request');
+    await page.reload();
+    return waitForText(page, context.t('booking:goods.checkFailed'));
   },
 
   async 'no scan to link'(context) {
@@ -154,6 +186,13 @@ describeScreens('booking', {
     const { t } = context;
     const page = await openDraft(context, { step: 'review' }, { isQuoteGone: true });
     return pressAndWait(page, t('booking:review.confirm'), t('booking:review.newPriceTitle'));
+  },
+
+  async 'confirmation failed'(context) {
+    const { t } = context;
+    const page = await openDraft(context, { step: 'review' });
+    await refuseRequests(page, '/orders');
+    return pressAndWait(page, t('booking:review.confirm'), t('errors:service_unavailable'));
   },
 
   async celebration(context) {

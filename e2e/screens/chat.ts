@@ -8,6 +8,7 @@ import { createChatWith } from '../../tests/support/chats';
 import { scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
+import { pressAndWait, waitForText } from '../support/interactions';
 
 const QUESTION = '5 kg cà phê rang gửi đi Mỹ được không, hết bao nhiêu?';
 const RICH_MARKDOWN = `## Gửi được bạn nhé
@@ -21,7 +22,13 @@ const RICH_MARKDOWN = `## Gửi được bạn nhé
 | Hàng không | 3–5 ngày | Hàng nhẹ |
 | Đường biển | 35–50 ngày | Hàng nặng |
 
-> Mã HS là \`0901.21\`.`;
+> Mã HS là \`0901.21\`.
+
+---
+
+\`\`\`
+Roasted coffee, 5 kg
+\`\`\``;
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
@@ -89,6 +96,15 @@ async function sendText(page: Page, { t }: ScreenContext, text: string): Promise
   await getButton(page, t('chat:composer.send')).click();
 }
 
+async function sendRefusedMessage(context: ScreenContext): Promise<Page> {
+  const page = await openEmptyChat(context);
+  await refuseRequests(page, '/chats/*/messages', 429, 'message_rate_limited');
+  await attachPhotos(page, context, 3);
+  await sendText(page, context, QUESTION);
+  await getButton(page, context.t('actions.retry')).waitFor();
+  return page;
+}
+
 describeScreens('chat', {
   list: openList,
   async 'list empty'({ openApp, t }) {
@@ -136,13 +152,35 @@ describeScreens('chat', {
     await getButton(page, context.t('actions.retry')).waitFor();
     return page;
   },
-  async 'message refused'(context) {
+  'reply without text': (context) =>
+    openEditedReply(context, { status: 'failed', text: '', error_code: 'model_timeout' }),
+  async 'attachment failed'(context) {
     const page = await openEmptyChat(context);
-    await refuseRequests(page, '/chats/*/messages', 429, 'message_rate_limited');
-    await attachPhotos(page, context, 3);
+    await refuseRequests(page, '/media', 429, 'upload_rate_limited');
+    await attachPhotos(page, context, 1);
+    return waitForText(page, context.t('errors:upload_rate_limited'));
+  },
+  async sending(context) {
+    const page = await openEmptyChat(context);
+    await holdRequests(page, '/chats/*/messages');
     await sendText(page, context, QUESTION);
-    await getButton(page, context.t('actions.retry')).waitFor();
-    return page;
+    return waitForText(page, context.t('chat:question.sending'));
+  },
+  'message refused': sendRefusedMessage,
+  async 'list with an unsent message'(context) {
+    const page = await sendRefusedMessage(context);
+    await page.goto('/chats');
+    return waitForText(page, context.t('chat:list.unsent'));
+  },
+  async 'unsent message deletion'(context) {
+    const { t } = context;
+    const page = await sendRefusedMessage(context);
+    return pressAndWait(page, t('actions.delete'), t('chat:question.deletion.title'));
+  },
+  async 'new offline'(context) {
+    const page = await openEmptyChat(context);
+    await setAirplaneMode(page, true);
+    return waitForText(page, context.t('offline.title'));
   },
   async 'history offline'(context) {
     const page = await openStoredChat(context, 'Sạc dự phòng đi Nhật', QUESTION);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { markNotificationsRead } from '@/api/generated';
+import { markNotificationsRead, setLanguage } from '@/api/generated';
 
 import { callAs, createAccount, createOrder, updateOrderAsStaff } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
@@ -8,8 +8,9 @@ import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtur
 
 const url = '/notifications';
 
-async function openPopulatedInbox({ openApp, t }: ScreenContext) {
+async function openPopulatedInbox({ openApp, language, t }: ScreenContext) {
   const session = await createAccount();
+  await setLanguage({ ...callAs(session), body: { language } });
   const order = await createOrder(session);
   await updateOrderAsStaff(order.id, { status: 'reviewing' });
   await markNotificationsRead({ ...callAs(session), body: {} });

@@ -12,6 +12,7 @@ import {
 } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
+import { pressAndWait, pressButton, scrollToText } from '../support/interactions';
 
 const LONG_NAME = 'Công Tằng Tôn Nữ Nguyễn Thị Hoàng Phương Anh';
 const ORDER_CODE = /UC-\d{6}-\d{4}/;
@@ -60,17 +61,16 @@ async function openOrder({ openApp }: ScreenContext, updates: OrderUpdate[]): Pr
   return page;
 }
 
-async function scrollToText(page: Page, text: string): Promise<Page> {
-  await page
-    .getByText(text, { exact: true })
-    .last()
-    .evaluate((element) => element.scrollIntoView());
-  return page;
+async function openShareSheet(context: ScreenContext): Promise<Page> {
+  const { t } = context;
+  const page = await openOrder(context, []);
+  return pressAndWait(page, t('orders:share.title'), t('orders:share.linkTitle'));
 }
 
-async function pressButton(page: Page, name: string): Promise<Page> {
-  await page.getByRole('button', { name, exact: true }).click();
-  return page;
+async function createTrackingLink(context: ScreenContext): Promise<Page> {
+  const { t } = context;
+  const page = await openShareSheet(context);
+  return pressAndWait(page, t('orders:share.create'), t('orders:share.revoke'));
 }
 
 async function openLoadingScreen({ openApp, t }: ScreenContext, url: string): Promise<Page> {
@@ -105,6 +105,7 @@ function createListStates(url: string) {
     populated: openPopulatedList,
     async 'long names'({ openApp }: ScreenContext) {
       const session = await createAccount({ full_name: LONG_NAME });
+      await createDetailedOrder(session, [{ status: 'cancelled', note: 'Khách đổi ý.' }]);
       await createDetailedOrder(session, IN_TRANSIT);
       await createDetailedOrder(session, [{ status: 'reviewing' }]);
       const page = await openApp({ session, url });
@@ -159,6 +160,18 @@ describeScreens('order-detail', {
   'in transit': (context) => openOrder(context, IN_TRANSIT),
   delivered: (context) => openOrder(context, [...IN_TRANSIT, { status: 'delivered' }]),
   cancelled: (context) => openOrder(context, [{ status: 'cancelled', note: 'Khách đổi ý.' }]),
+  async 'lower price and a note'(context) {
+    const page = await openOrder(context, [
+      { status: 'confirmed' },
+      { confirmed_vnd: 98_000_000 },
+      { note: 'Mai 9 giờ bên em qua lấy hàng.', carrier: 'EMS' },
+    ]);
+    return scrollToText(page, context.t('orders:timeline.priceUpdate'));
+  },
+  async carrier(context) {
+    const page = await openOrder(context, IN_TRANSIT);
+    return scrollToText(page, context.t('orders:milestone.customs'));
+  },
   async price(context) {
     return scrollToText(await openOrder(context, IN_TRANSIT), context.t('orders:price.confirmed'));
   },
@@ -171,10 +184,23 @@ describeScreens('order-detail', {
   async 'cancel sheet'(context) {
     return pressButton(await openOrder(context, []), context.t('orders:cancel.action'));
   },
-  async 'share sheet'(context) {
-    const page = await pressButton(await openOrder(context, []), context.t('orders:share.title'));
-    await pressButton(page, context.t('orders:share.create'));
-    await page.getByText(context.t('orders:share.revoke')).waitFor();
+  async 'cancellation refused'(context) {
+    const { t } = context;
+    const page = await pressButton(await openOrder(context, []), t('orders:cancel.action'));
+    await refuseRequests(page, '/orders/*/cancel', 409, 'order_not_cancellable');
+    return pressAndWait(page, t('orders:cancel.confirm'), t('orders:cancel.refusedTitle'));
+  },
+  'share sheet without a link': openShareSheet,
+  'share sheet': createTrackingLink,
+  async 'link revocation'(context) {
+    const { t } = context;
+    const page = await createTrackingLink(context);
+    return pressAndWait(page, t('orders:share.revoke'), t('orders:share.revokeWarning'));
+  },
+  async 'share sheet offline'(context) {
+    const page = await openShareSheet(context);
+    await setAirplaneMode(page, true);
+    await page.getByText(context.t('errors:offline')).waitFor();
     return page;
   },
   async offline(context) {

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createAccount } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
+import { waitForText } from '../support/interactions';
 
 async function openQuote({ openApp, t }: ScreenContext, destination = ''): Promise<Page> {
   const url = `/quote?destination=${destination}`;
@@ -24,8 +25,22 @@ async function calculateQuote(
   await page.getByRole('button', { name: t('quote:calculate'), exact: true }).click();
 }
 
+async function openCountryPicker(context: ScreenContext): Promise<Page> {
+  const page = await openQuote(context, 'JP');
+  await page.getByRole('button', { name: `${context.t('quote:form.destination')}: ` }).click();
+  return waitForText(page, context.t('country.served'));
+}
+
 describeScreens('quote', {
   empty: (context) => openQuote(context),
+
+  'country picker': openCountryPicker,
+
+  async 'no country matches'(context) {
+    const page = await openCountryPicker(context);
+    await page.getByRole('searchbox').fill('zzzz');
+    return waitForText(page, context.t('country.noMatch'));
+  },
 
   async 'field errors'(context) {
     const page = await openQuote(context);

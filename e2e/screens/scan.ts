@@ -6,16 +6,9 @@ import { createAccount } from '../../tests/support/api';
 import { FAILING_DESTINATION_CODE, scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
+import { pressAndWait, pressButton, scrollToText, waitForText } from '../support/interactions';
 
 type Prepare = (page: Page) => Promise<unknown>;
-
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-async function waitForText(page: Page, text: string): Promise<Page> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  return page;
-}
 
 async function openScreen({ openApp }: ScreenContext, url: string, prepare?: Prepare) {
   return openApp({ session: await createAccount(), url, prepare });
@@ -102,6 +95,28 @@ describeScreens('scan', {
     await pressButton(page, context.t('scan:camera.shutter'));
     return waitForText(page, context.t('scan:status.uploading'));
   },
+  async 'upload failed'(context) {
+    const { t } = context;
+    const page = await openCamera(context);
+    await refuseRequests(page, '/scans', 429, 'scan_rate_limited');
+    return pressAndWait(page, t('scan:camera.shutter'), t('errors:scan_rate_limited'));
+  },
+  async 'unsent photo'(context) {
+    const { t } = context;
+    const page = await openCamera(context);
+    await refuseRequests(page, '/scans', 400, 'malformed_request');
+    await pressAndWait(page, t('scan:camera.shutter'), t('errors:malformed_request'));
+    return pressAndWait(page, t('actions.back'), t('scan:history.unsent'));
+  },
+  async 'gallery failed'(context) {
+    const page = await openScreen(context, '/scan?destination=JP');
+    const fileChooser = page.waitForEvent('filechooser');
+    await pressButton(page, context.t('scan:camera.gallery'));
+    await (
+      await fileChooser
+    ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') });
+    return waitForText(page, context.t('scan:camera.galleryFailed'));
+  },
   async analysing(context) {
     const page = await openResult(context, 'JP', ({ items }) => ({
       status: 'analysing',
@@ -151,6 +166,16 @@ describeScreens('scan', {
   async 'names checked'(context) {
     const page = await typeItems(context, 'sac du phong, áo len, 2 hũ mắm');
     return waitForText(page, context.t('scan:summary.prohibited'));
+  },
+  async 'names restricted'(context) {
+    const page = await typeItems(context, 'cà phê rang');
+    await waitForText(page, context.t('scan:summary.restricted'));
+    return scrollToText(page, context.t('scan:summary.restricted'));
+  },
+  async 'names past the limit'(context) {
+    const page = await typeItems(context, 'áo len, '.repeat(130));
+    await page.getByRole('alert').waitFor();
+    return page;
   },
   async 'names error'(context) {
     const page = await typeItems(context, 'áo len', (page) => refuseRequests(page, '/customs/*'));

@@ -13,28 +13,14 @@ import {
 import { scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
+import { pressAndWait, pressButton, scrollToText, waitForText } from '../support/interactions';
 
 type Prepare = (page: Page) => Promise<unknown>;
 
 const LONG_NAME = 'Công ty TNHH Thủ công mỹ nghệ Mây Tre Đan Phú Nghĩa';
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 const fillField = (page: Page, name: string, text: string) =>
   page.getByRole('textbox', { name }).fill(text);
-
-async function waitForText(page: Page, text: string): Promise<Page> {
-  await page.getByText(text).first().waitFor();
-  return page;
-}
-
-async function scrollToText(page: Page, text: string): Promise<Page> {
-  await page
-    .getByText(text, { exact: true })
-    .first()
-    .evaluate((element) => element.scrollIntoView());
-  return page;
-}
 
 function answerEmptyList(apiPath: string): Prepare {
   return (page) =>
@@ -106,8 +92,24 @@ describeScreens('staff', {
   order: (context) => openOrder(context),
   async 'order edited'(context) {
     const page = await openOrder(context, { status: 'reviewing' });
-    await fillField(page, context.t('staff:order.price.label'), '185.500.000');
+    await fillField(page, context.t('staff:order.price.label'), '185500000');
     return scrollToText(page, context.t('staff:order.update'));
+  },
+  async 'order conflict'(context) {
+    const { t } = context;
+    const page = await openOrder(context, { status: 'reviewing' });
+    await fillField(page, t('staff:order.price.label'), '185500000');
+    await refuseRequests(page, '/staff/orders/*', 409, 'status_change_refused');
+    await pressButton(page, t('staff:order.advance', { status: t('status.confirmed') }));
+    await page.getByRole('alert').nth(1).waitFor();
+    return page;
+  },
+  async 'order loading'(context) {
+    const page = await waitForText(await openScreen(context, '/queue'), 'UC-');
+    await holdRequests(page, '/staff/orders/*');
+    await page.getByRole('button', { name: 'UC-' }).first().click();
+    await page.getByRole('progressbar', { name: context.t('loading') }).waitFor();
+    return page;
   },
   async 'order scan'(context) {
     return scrollToText(await openOrder(context), context.t('orders:goods.scanTitle'));
@@ -154,6 +156,13 @@ describeScreens('staff', {
     await pressButton(page, context.t('staff:rates.save'));
     return waitForText(page, context.t('staff:invalidAmount'));
   },
+  async 'transit range error'(context) {
+    const { t } = context;
+    const page = await openScreen(context, '/staff/rates/JP/air');
+    await fillField(page, t('staff:rates.transitMin'), '9');
+    await pressAndWait(page, t('staff:rates.save'), t('errors:transit_range_inverted'));
+    return scrollToText(page, t('staff:rates.transit'));
+  },
   async 'rules of all destinations'(context) {
     const page = await openScreen(context, '/staff/rules');
     return waitForText(page, context.t('staff:rules.section.items'));
@@ -175,5 +184,13 @@ describeScreens('staff', {
   async 'rule editor'(context) {
     const page = await openScreen(context, '/staff/rules/edit?scope=JP&category=food');
     return waitForText(page, context.t('staff:rules.notes'));
+  },
+  async 'rule preview'(context) {
+    const page = await openScreen(context, '/staff/rules/edit?scope=JP&category=food');
+    return scrollToText(page, context.t('staff:rules.preview'));
+  },
+  async 'rule editor errors'(context) {
+    const page = await openScreen(context, '/staff/rules/edit?scope=GS&category=food');
+    return pressAndWait(page, context.t('staff:rules.save'), context.t('errors:required'));
   },
 });

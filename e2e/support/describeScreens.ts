@@ -3,17 +3,20 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import path from 'node:path';
 
+import type { Language } from '@/api/generated';
 import { i18n } from '@/i18n';
 import type { vi } from '@/i18n/vi';
-import { MAX_FONT_SCALE, typeScale } from '@/theme/tokens';
+import { MAX_FONT_SCALE } from '@/theme/tokens';
 
 import { SCREENSHOT_DIRECTORY, writeContactSheets } from './contactSheets';
 import { expect, test, type OpenAppOptions } from './fixtures';
+import { restoreScrollPosition } from './interactions';
 
 type Namespace = keyof typeof vi;
 
 export interface ScreenContext {
   openApp(options?: OpenAppOptions): Promise<Page>;
+  language: Language;
   /** Translates into the language being captured: `t('orders:title')`. */
   t: TFunction<['common', ...Namespace[]]>;
 }
@@ -39,23 +42,10 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
 }
 
-/** The browser has no system font scale, so these rules enlarge each text as a phone would. */
-function createLargeTextCss(): string {
-  const createRule = (property: string, size: number) =>
-    `[style*="${property}: ${size}px"]:not([role=tablist] *) {
-      ${property}: ${size * MAX_FONT_SCALE}px !important
-    }`;
-  return Object.values(typeScale)
-    .flatMap(({ fontSize, lineHeight }) => [
-      createRule('font-size', fontSize),
-      createRule('line-height', lineHeight),
-    ])
-    .join('\n');
-}
-
 async function captureVariants(page: Page, directory: string, fileName: string): Promise<void> {
   async function captureVariant(variant: string, delayMs: number): Promise<void> {
     await page.waitForTimeout(delayMs);
+    await restoreScrollPosition(page);
     await page.screenshot({ path: path.join(`${directory}-${variant}`, fileName) });
   }
 
@@ -66,9 +56,8 @@ async function captureVariants(page: Page, directory: string, fileName: string):
   await captureVariant('dark-320', ANIMATION_MS);
   await page.emulateMedia({ colorScheme: 'light' });
   await captureVariant('light-320', REPAINT_MS);
+  await page.evaluate((fontScale) => (previewFontScale = fontScale), MAX_FONT_SCALE);
   await page.setViewportSize(REGULAR_VIEWPORT);
-  await page.waitForTimeout(REPAINT_MS);
-  await page.addStyleTag({ content: createLargeTextCss() });
   await captureVariant('large-text', ANIMATION_MS);
 }
 
@@ -86,6 +75,7 @@ export function describeScreens(area: string, states: Record<string, OpenState>)
         test(stateName, async ({ openApp }) => {
           const page = await openState({
             openApp: (options) => openApp({ language, ...options }),
+            language,
             t: i18n.getFixedT<['common', ...Namespace[]]>(language, ['common']),
           });
           await page.waitForTimeout(ANIMATION_MS);
