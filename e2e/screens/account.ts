@@ -8,7 +8,7 @@ import {
 } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
-import { pressAndWait, pressButton } from '../support/interactions';
+import { pressAndWait, pressButton, scrollToText, waitForText } from '../support/interactions';
 
 const LONG_PROFILE = {
   full_name: 'Công Tằng Tôn Nữ Nguyễn Thị Phương Quỳnh',
@@ -128,10 +128,11 @@ describeScreens('profile', {
     await page.evaluate(() => {
       fakeServices.push.isPermissionGranted = false;
     });
+    // The app asks for the permission again when it reconnects.
     await setAirplaneMode(page, true);
+    await waitForText(page, context.t('offline.title'));
     await setAirplaneMode(page, false);
-    await getButton(page, context.t('profile:push.openSettings')).scrollIntoViewIfNeeded();
-    return page;
+    return scrollToText(page, context.t('profile:push.denied'));
   },
   async 'discard question'(context) {
     const page = await openSignedIn(context, '/profile', context.t('profile:edit.title'));
