@@ -36,25 +36,29 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, onClose, title, body = 'scroll', children }: SheetProps) {
+/**
+ * Each opening mounts its own modal. A reused one loses a `present` or `dismiss` that overlaps its
+ * animation, and then stays open or closed for good.
+ */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ onClose, title, body = 'scroll', children }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
-  // dismiss() on a modal that is not presented makes its next present() fail.
   const isPresentedRef = useRef(false);
   const requestClose = useEffectEvent(onClose);
-  useCoverUnderlay(isOpen);
-  useAnnouncement(isOpen ? title : undefined);
+  useCoverUnderlay();
+  useAnnouncement(title);
 
   // The portal is above the navigator, so it would cover a screen that a notification opens.
-  useEffect(() => {
-    if (isOpen) return navigation?.addListener('blur', () => requestClose());
-  }, [isOpen, navigation]);
+  useEffect(() => navigation?.addListener('blur', () => requestClose()), [navigation]);
 
   useEffect(() => {
-    if (!isOpen) return;
     const modal = modalRef.current;
     Keyboard.dismiss();
     isPresentedRef.current = true;
@@ -66,15 +70,14 @@ export function Sheet({ isOpen, onClose, title, body = 'scroll', children }: She
     return () => {
       subscription.remove();
       Keyboard.dismiss();
-      if (isPresentedRef.current) modal?.dismiss();
       isPresentedRef.current = false;
+      modal?.dismiss();
     };
-  }, [isOpen]);
+  }, []);
 
+  // The closing animation outlives this component, and must not close the next opening.
   function handleDismiss() {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
+    if (isPresentedRef.current) onClose();
   }
 
   const content = (

@@ -4,13 +4,12 @@ import { create } from 'zustand';
 
 const useOpenSheetCount = create(() => 0);
 
-/** Marks `SheetUnderlay` as covered while `isOpen`. */
-export function useCoverUnderlay(isOpen: boolean): void {
+/** Marks `SheetUnderlay` as covered while the caller is mounted. */
+export function useCoverUnderlay(): void {
   useEffect(() => {
-    if (!isOpen) return;
     useOpenSheetCount.setState((sheetCount) => sheetCount + 1);
     return () => useOpenSheetCount.setState((sheetCount) => sheetCount - 1);
-  }, [isOpen]);
+  }, []);
 }
 
 /**
