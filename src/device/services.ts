@@ -1,6 +1,6 @@
 import { createContext, use, type ComponentType, type Ref } from 'react';
 
-/** An upright JPEG on the device whose longer side is at most 2,048 px. */
+/** An upright JPEG on the device. A still photo's longer side is at most 2,048 px. */
 export interface Photo {
   uri: string;
   width: number;

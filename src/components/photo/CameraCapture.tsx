@@ -42,12 +42,14 @@ function CameraContent({ onClose, onCapture }: Omit<CameraCaptureProps, 'isOpen'
   const { t } = useTranslation(['scan', 'common']);
   const insets = useSafeAreaInsets();
   const { permission, requestPermission, recoverPermission } = useCameraPermission();
+  // Android reports `undetermined` again after a first refusal, which must not prompt at once.
+  const [initialPermission] = useState(permission);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const gallery = useGalleryPicker(submitPhoto);
 
   useEffect(() => {
-    if (permission === 'undetermined') void requestPermission();
-  }, [permission, requestPermission]);
+    if (initialPermission === 'undetermined') void requestPermission();
+  }, [initialPermission, requestPermission]);
 
   function submitPhoto(photo: Photo) {
     onCapture(photo);

@@ -40,7 +40,7 @@ function Viewfinder({ ref, isActive, isTorchOn, onRunningChange, onError }: View
     cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
   }, [hasTorch, isRunning, isTorchOn]);
 
-  function changeRunning(nextIsRunning: boolean) {
+  function updateRunningState(nextIsRunning: boolean) {
     setIsRunning(nextIsRunning);
     onRunningChange(nextIsRunning);
   }
@@ -58,8 +58,8 @@ function Viewfinder({ ref, isActive, isTorchOn, onRunningChange, onError }: View
       device="back"
       outputs={[photoOutput]}
       isActive={isActive}
-      onStarted={() => changeRunning(true)}
-      onStopped={() => changeRunning(false)}
+      onStarted={() => updateRunningState(true)}
+      onStopped={() => updateRunningState(false)}
       onInterruptionStarted={reportInterruption}
       onError={onError}
     />

@@ -13,7 +13,8 @@ export async function encodePhoto(sourceUri: string): Promise<Photo> {
     maxWidth: MAX_SIDE_PX,
     maxHeight: MAX_SIDE_PX,
   });
-  const context = ImageManipulator.manipulate(source);
+  // Android's manipulator refuses an animated reference, and reads the first frame from a URI.
+  const context = ImageManipulator.manipulate(source.isAnimated ? sourceUri : source);
   const image = await context.renderAsync();
   try {
     const { uri, width, height } = await image.saveAsync({

@@ -43,6 +43,13 @@ test('a photo is decoded at no more than 2,048 px a side', async () => {
   expect(Image.loadAsync).toHaveBeenLastCalledWith('file:///box.heic', expectedOptions);
 });
 
+test('an animated image is encoded from its file', async () => {
+  mockGallery(1);
+  (Image.loadAsync as jest.Mock).mockResolvedValueOnce({ isAnimated: true, release: jest.fn() });
+  await photos.pickFromGallery(1);
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith('file:///box.heic');
+});
+
 test('on iOS the photos arrive only after the picker has closed', async () => {
   jest.useFakeTimers();
   mockGallery(1);
