@@ -8,7 +8,12 @@ import {
 } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
-import { pressAndWait, pressButton, scrollToText, waitForText } from '../support/interactions';
+import {
+  pressAndWaitForText,
+  pressButton,
+  scrollToText,
+  waitForText,
+} from '../support/interactions';
 
 const LONG_PROFILE = {
   full_name: 'Công Tằng Tôn Nữ Nguyễn Thị Phương Quỳnh',
@@ -53,7 +58,7 @@ describeScreens('auth', {
     const page = await openApp();
     await getField(page, t('auth:email')).fill((await createAccount()).user.email);
     await getField(page, t('auth:password')).fill('sai mật khẩu');
-    return pressAndWait(page, t('auth:signIn.title'), t('errors:invalid_credentials'));
+    return pressAndWaitForText(page, t('auth:signIn.title'), t('errors:invalid_credentials'));
   },
   async 'sign up submitting'({ openApp, t }) {
     const page = await openApp({ url: '/sign-up' });
@@ -100,7 +105,7 @@ describeScreens('auth', {
     await codeField.fill((await getMailedCode(email)) ?? '');
     await getField(page, t('auth:newPassword.label')).fill('mật khẩu mới');
     await refuseRequests(page, '/me/password');
-    return pressAndWait(page, t('auth:newPassword.submit'), t('errors:service_unavailable'));
+    return pressAndWaitForText(page, t('auth:newPassword.submit'), t('errors:service_unavailable'));
   },
   async 'profile setup'({ openApp, t }) {
     const page = await openApp({ session: await createAccountWithoutProfile() });
@@ -115,7 +120,7 @@ describeScreens('profile', {
     const session = await createAccount({ default_address: undefined });
     const page = await openApp({ session, url: '/profile' });
     await pressButton(page, t('profile:edit.title'));
-    return pressAndWait(page, t('actions.save'), t('profile:edit.saved'));
+    return pressAndWaitForText(page, t('actions.save'), t('profile:edit.saved'));
   },
   async settings(context) {
     const buttonName = context.t('profile:deletion.action');
@@ -149,13 +154,21 @@ describeScreens('profile', {
     const { t } = context;
     const page = await openSignedIn(context, '/profile', t('profile:verification.action'));
     await refuseRequests(page, '/auth/code', 429, 'code_rate_limited');
-    return pressAndWait(page, t('profile:verification.action'), t('errors:code_rate_limited'));
+    return pressAndWaitForText(
+      page,
+      t('profile:verification.action'),
+      t('errors:code_rate_limited'),
+    );
   },
   async 'account deletion failed'(context) {
     const { t } = context;
     const page = await openProfileSheet(context, t('profile:deletion.action'));
     await refuseRequests(page, '/me');
-    return pressAndWait(page, t('profile:deletion.confirm'), t('errors:service_unavailable'));
+    return pressAndWaitForText(
+      page,
+      t('profile:deletion.confirm'),
+      t('errors:service_unavailable'),
+    );
   },
   edit: (context) => openSignedIn(context, '/profile/edit', context.t('actions.save')),
   'change e-mail': (context) =>

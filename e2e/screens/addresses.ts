@@ -5,7 +5,7 @@ import { saveAddress, type AddressInput } from '@/api/generated';
 import { callAs, createAccount, RECEIVER_ADDRESS } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
-import { pressAndWait, pressButton } from '../support/interactions';
+import { pressAndWaitForText, pressButton } from '../support/interactions';
 
 const ADDRESSES: AddressInput[] = [
   {
@@ -95,7 +95,11 @@ describeScreens('addresses', {
     const page = await openPopulatedList(context);
     await pressButton(page, t('addresses:list.deleteFor', { name: 'Kevin Pham' }));
     await refuseRequests(page, '/addresses/*');
-    return pressAndWait(page, t('addresses:deletion.confirm'), t('errors:service_unavailable'));
+    return pressAndWaitForText(
+      page,
+      t('addresses:deletion.confirm'),
+      t('errors:service_unavailable'),
+    );
   },
 
   async 'row swiped'(context) {

@@ -16,7 +16,12 @@ import {
 import { scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
-import { pressAndWait, pressButton, scrollToText, waitForText } from '../support/interactions';
+import {
+  pressAndWaitForText,
+  pressButton,
+  scrollToText,
+  waitForText,
+} from '../support/interactions';
 
 const EMPTY_ADDRESS = { contact_name: '', phone: '', line: '', city: '', country_code: 'JP' };
 const LONG_RECEIVER = {
@@ -70,12 +75,12 @@ async function openDraft(
   return page;
 }
 
-/** Keeps each timeout of `durationMs` from firing, so that a passing screen stays for its capture. */
-async function holdTimeouts(page: Page, durationMs: number): Promise<void> {
-  await page.evaluate((heldDurationMs) => {
+/** Keeps each timeout of `durationMs` from firing, so that a transient screen stays for its capture. */
+async function suppressTimeouts(page: Page, durationMs: number): Promise<void> {
+  await page.evaluate((suppressedDurationMs) => {
     const { setTimeout } = window;
     Reflect.set(window, 'setTimeout', (callback: () => void, delayMs?: number) =>
-      delayMs === heldDurationMs ? 0 : setTimeout(callback, delayMs),
+      delayMs === suppressedDurationMs ? 0 : setTimeout(callback, delayMs),
     );
   }, durationMs);
 }
@@ -92,7 +97,7 @@ describeScreens('booking', {
 
   async 'destination errors'(context) {
     const page = await openDraft(context, { step: 'destination', receiver: EMPTY_ADDRESS });
-    return pressAndWait(page, context.t('actions.continue'), context.t('errors:required'));
+    return pressAndWaitForText(page, context.t('actions.continue'), context.t('errors:required'));
   },
 
   async 'postcode error'(context) {
@@ -119,7 +124,7 @@ describeScreens('booking', {
     const sender = { ...SENDER_ADDRESS, line: '', city: '' };
     const receiver = { ...LONG_RECEIVER, phone: '' };
     const page = await openDraft(context, { step: 'contacts', sender, receiver });
-    return pressAndWait(page, context.t('actions.continue'), context.t('errors:required'));
+    return pressAndWaitForText(page, context.t('actions.continue'), context.t('errors:required'));
   },
 
   goods: (context) =>
@@ -141,7 +146,7 @@ describeScreens('booking', {
     const { t } = context;
     const page = await openDraft(context, { step: 'goods', goods: DECLARED_GOODS });
     await page.getByLabel(t('booking:declaration.quantity')).fill('2..');
-    await pressAndWait(page, t('actions.continue'), t('errors:invalid_number'));
+    await pressAndWaitForText(page, t('actions.continue'), t('errors:invalid_number'));
     return scrollToText(page, t('booking:declaration.line', { number: 1 }));
   },
 
@@ -161,7 +166,11 @@ describeScreens('booking', {
 
   async 'no scan to link'(context) {
     const page = await openDraft(context, { step: 'goods' });
-    return pressAndWait(page, context.t('booking:scan.link'), context.t('booking:scan.emptyHint'));
+    return pressAndWaitForText(
+      page,
+      context.t('booking:scan.link'),
+      context.t('booking:scan.emptyHint'),
+    );
   },
 
   'scan picker': openScanPicker,
@@ -185,21 +194,25 @@ describeScreens('booking', {
   async 'new price'(context) {
     const { t } = context;
     const page = await openDraft(context, { step: 'review' }, { isQuoteGone: true });
-    return pressAndWait(page, t('booking:review.confirm'), t('booking:review.newPriceTitle'));
+    return pressAndWaitForText(
+      page,
+      t('booking:review.confirm'),
+      t('booking:review.newPriceTitle'),
+    );
   },
 
   async 'confirmation failed'(context) {
     const { t } = context;
     const page = await openDraft(context, { step: 'review' });
     await refuseRequests(page, '/orders');
-    return pressAndWait(page, t('booking:review.confirm'), t('errors:service_unavailable'));
+    return pressAndWaitForText(page, t('booking:review.confirm'), t('errors:service_unavailable'));
   },
 
   async celebration(context) {
     const { t } = context;
     const page = await openDraft(context, { step: 'review' });
-    await holdTimeouts(page, durationsMs.celebration);
-    return pressAndWait(page, t('booking:review.confirm'), t('booking:created.title'));
+    await suppressTimeouts(page, durationsMs.celebration);
+    return pressAndWaitForText(page, t('booking:review.confirm'), t('booking:created.title'));
   },
 
   async offline(context) {
@@ -211,7 +224,11 @@ describeScreens('booking', {
 
   async 'discard question'(context) {
     const page = await openDraft(context, { step: 'contacts' });
-    return pressAndWait(page, context.t('booking:close.label'), context.t('booking:close.title'));
+    return pressAndWaitForText(
+      page,
+      context.t('booking:close.label'),
+      context.t('booking:close.title'),
+    );
   },
 
   'replace question': (context) =>

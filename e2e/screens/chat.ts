@@ -8,7 +8,7 @@ import { createChatWith } from '../../tests/support/chats';
 import { scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
-import { pressAndWait, waitForText } from '../support/interactions';
+import { pressAndWaitForText, waitForText } from '../support/interactions';
 
 const QUESTION = '5 kg cà phê rang gửi đi Mỹ được không, hết bao nhiêu?';
 const RICH_MARKDOWN = `## Gửi được bạn nhé
@@ -175,7 +175,7 @@ describeScreens('chat', {
   async 'unsent message deletion'(context) {
     const { t } = context;
     const page = await sendRefusedMessage(context);
-    return pressAndWait(page, t('actions.delete'), t('chat:question.deletion.title'));
+    return pressAndWaitForText(page, t('actions.delete'), t('chat:question.deletion.title'));
   },
   async 'new offline'(context) {
     const page = await openEmptyChat(context);

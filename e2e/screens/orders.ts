@@ -12,7 +12,7 @@ import {
 } from '../../tests/support/api';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
-import { pressAndWait, pressButton, scrollToText } from '../support/interactions';
+import { pressAndWaitForText, pressButton, scrollToText } from '../support/interactions';
 
 const LONG_NAME = 'Công Tằng Tôn Nữ Nguyễn Thị Hoàng Phương Anh';
 const ORDER_CODE = /UC-\d{6}-\d{4}/;
@@ -64,13 +64,13 @@ async function openOrder({ openApp }: ScreenContext, updates: OrderUpdate[]): Pr
 async function openShareSheet(context: ScreenContext): Promise<Page> {
   const { t } = context;
   const page = await openOrder(context, []);
-  return pressAndWait(page, t('orders:share.title'), t('orders:share.linkTitle'));
+  return pressAndWaitForText(page, t('orders:share.title'), t('orders:share.linkTitle'));
 }
 
 async function createTrackingLink(context: ScreenContext): Promise<Page> {
   const { t } = context;
   const page = await openShareSheet(context);
-  return pressAndWait(page, t('orders:share.create'), t('orders:share.revoke'));
+  return pressAndWaitForText(page, t('orders:share.create'), t('orders:share.revoke'));
 }
 
 async function openLoadingScreen({ openApp, t }: ScreenContext, url: string): Promise<Page> {
@@ -188,14 +188,14 @@ describeScreens('order-detail', {
     const { t } = context;
     const page = await pressButton(await openOrder(context, []), t('orders:cancel.action'));
     await refuseRequests(page, '/orders/*/cancel', 409, 'order_not_cancellable');
-    return pressAndWait(page, t('orders:cancel.confirm'), t('orders:cancel.refusedTitle'));
+    return pressAndWaitForText(page, t('orders:cancel.confirm'), t('orders:cancel.refusedTitle'));
   },
   'share sheet without a link': openShareSheet,
   'share sheet': createTrackingLink,
   async 'link revocation'(context) {
     const { t } = context;
     const page = await createTrackingLink(context);
-    return pressAndWait(page, t('orders:share.revoke'), t('orders:share.revokeWarning'));
+    return pressAndWaitForText(page, t('orders:share.revoke'), t('orders:share.revokeWarning'));
   },
   async 'share sheet offline'(context) {
     const page = await openShareSheet(context);

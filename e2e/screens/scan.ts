@@ -6,7 +6,12 @@ import { createAccount } from '../../tests/support/api';
 import { FAILING_DESTINATION_CODE, scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
-import { pressAndWait, pressButton, scrollToText, waitForText } from '../support/interactions';
+import {
+  pressAndWaitForText,
+  pressButton,
+  scrollToText,
+  waitForText,
+} from '../support/interactions';
 
 type Prepare = (page: Page) => Promise<unknown>;
 
@@ -99,14 +104,14 @@ describeScreens('scan', {
     const { t } = context;
     const page = await openCamera(context);
     await refuseRequests(page, '/scans', 429, 'scan_rate_limited');
-    return pressAndWait(page, t('scan:camera.shutter'), t('errors:scan_rate_limited'));
+    return pressAndWaitForText(page, t('scan:camera.shutter'), t('errors:scan_rate_limited'));
   },
   async 'unsent photo'(context) {
     const { t } = context;
     const page = await openCamera(context);
     await refuseRequests(page, '/scans', 400, 'malformed_request');
-    await pressAndWait(page, t('scan:camera.shutter'), t('errors:malformed_request'));
-    return pressAndWait(page, t('actions.back'), t('scan:history.unsent'));
+    await pressAndWaitForText(page, t('scan:camera.shutter'), t('errors:malformed_request'));
+    return pressAndWaitForText(page, t('actions.back'), t('scan:history.unsent'));
   },
   async 'gallery failed'(context) {
     const page = await openScreen(context, '/scan?destination=JP');

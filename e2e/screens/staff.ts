@@ -13,7 +13,12 @@ import {
 import { scanSamplePhoto } from '../../tests/support/scans';
 import { describeScreens, type ScreenContext } from '../support/describeScreens';
 import { holdRequests, refuseRequests, setAirplaneMode } from '../support/fixtures';
-import { pressAndWait, pressButton, scrollToText, waitForText } from '../support/interactions';
+import {
+  pressAndWaitForText,
+  pressButton,
+  scrollToText,
+  waitForText,
+} from '../support/interactions';
 
 type Prepare = (page: Page) => Promise<unknown>;
 
@@ -160,7 +165,7 @@ describeScreens('staff', {
     const { t } = context;
     const page = await openScreen(context, '/staff/rates/JP/air');
     await fillField(page, t('staff:rates.transitMin'), '9');
-    await pressAndWait(page, t('staff:rates.save'), t('errors:transit_range_inverted'));
+    await pressAndWaitForText(page, t('staff:rates.save'), t('errors:transit_range_inverted'));
     return scrollToText(page, t('staff:rates.transit'));
   },
   async 'rules of all destinations'(context) {
@@ -191,6 +196,6 @@ describeScreens('staff', {
   },
   async 'rule editor errors'(context) {
     const page = await openScreen(context, '/staff/rules/edit?scope=GS&category=food');
-    return pressAndWait(page, context.t('staff:rules.save'), context.t('errors:required'));
+    return pressAndWaitForText(page, context.t('staff:rules.save'), context.t('errors:required'));
   },
 });

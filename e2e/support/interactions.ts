@@ -13,7 +13,7 @@ export async function waitForText(page: Page, text: string): Promise<Page> {
   return page;
 }
 
-export async function pressAndWait(
+export async function pressAndWaitForText(
   page: Page,
   buttonName: string,
   expectedText: string,

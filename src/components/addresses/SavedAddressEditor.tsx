@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SubmitButton } from '@/components/ui/SubmitButton';
 import { showToast } from '@/components/ui/Toast';
 import { savedAddressFormSchema, toAddressValues } from '@/domain/addresses/addressForm';
-import { formatPhone } from '@/domain/format/formatPhone';
+import { formatInternationalPhone } from '@/domain/format/formatPhone';
 import { bindAddress } from '@/features/addresses/bindAddress';
 import { useApiForm } from '@/features/forms/useApiForm';
 
@@ -33,7 +33,7 @@ export function SavedAddressEditor({ title, savedAddress, onSave }: SavedAddress
     schema: savedAddressFormSchema,
     defaultValues: {
       ...toAddressValues(savedAddress),
-      phone: formatPhone(savedAddress?.phone ?? ''),
+      phone: formatInternationalPhone(savedAddress?.phone ?? ''),
       label: savedAddress?.label ?? '',
     },
     async onSubmit(input) {

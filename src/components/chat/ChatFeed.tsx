@@ -109,21 +109,23 @@ export function ChatFeed({ items, query, header, onViewImage, onBook }: ChatFeed
       {isInHistory && (
         <View className="absolute bottom-2 self-center">
           <Appear effect="zoom">
-            {seenRevision === revision ? (
-              <IconButton
-                variant="primary"
-                icon={ArrowDown}
-                label={t('feed.scrollToNewest')}
-                onPress={scrollToNewest}
-              />
-            ) : (
-              <Button
-                size="small"
-                icon={ArrowDown}
-                label={t('feed.newMessage')}
-                onPress={scrollToNewest}
-              />
-            )}
+            <View className="rounded-full border-2 border-canvas bg-canvas">
+              {seenRevision === revision ? (
+                <IconButton
+                  variant="primary"
+                  icon={ArrowDown}
+                  label={t('feed.scrollToNewest')}
+                  onPress={scrollToNewest}
+                />
+              ) : (
+                <Button
+                  size="small"
+                  icon={ArrowDown}
+                  label={t('feed.newMessage')}
+                  onPress={scrollToNewest}
+                />
+              )}
+            </View>
           </Appear>
         </View>
       )}

@@ -96,6 +96,8 @@ export function Composer({
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             autoComplete="off"
+            // The margin keeps scrolled text off the border; the slop keeps the target 44 high.
+            hitSlop={{ top: 6, bottom: 6 }}
             className="my-1.5 max-h-32 min-h-8 min-w-0 flex-1 px-0 py-1.5"
           />
           <IconButton

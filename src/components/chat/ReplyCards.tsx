@@ -10,15 +10,13 @@ import { modeAppearances } from '@/components/shipping/modeAppearances';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { RowContent } from '@/components/ui/ListRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
 import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
-import { useFontScale } from '@/theme/useFontScale';
-
-/** Above this scale a price may not fit beside its service, so every price goes under it. */
-const MAX_INLINE_FONT_SCALE = 1.2;
+import { useIsTextLarge } from '@/theme/useFontScale';
 
 export type BookQuote = (quote: Quote, goodsDescription: string) => void;
 
@@ -76,13 +74,11 @@ function QuoteCard({ quote, onBook }: { quote: Quote; onBook: (quote: Quote) => 
 
   return (
     <Card className="gap-2.5">
-      <View className="flex-row items-center gap-2">
-        <Flag countryCode={quote.destination_code} size={24} />
-        <Text weight="semibold" className="flex-1">
-          {summary}
-        </Text>
-        <StatusChip label={t('common:estimate')} />
-      </View>
+      <RowContent
+        leading={<Flag countryCode={quote.destination_code} size={24} />}
+        title={summary}
+        badge={<StatusChip label={t('common:estimate')} />}
+      />
       {quote.options.map((option) => (
         <OptionRow key={option.mode} option={option} />
       ))}
@@ -100,7 +96,7 @@ function QuoteCard({ quote, onBook }: { quote: Quote; onBook: (quote: Quote) => 
 function OptionRow({ option }: { option: QuoteOption }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isStacked = useFontScale() > MAX_INLINE_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   return (
     <View accessible className="flex-row items-center gap-2">
       <Icon icon={modeAppearances[option.mode].icon} color="textMuted" />

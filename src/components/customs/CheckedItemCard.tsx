@@ -21,7 +21,11 @@ export function CheckedItemCard({ item }: { item: CheckedItem }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const category = t(`category.${item.category}`);
+  const name = capitalizeFirstWord(item.name);
   const { quantity = 1, rule_updated_at: updatedAt } = item;
+  const itemDetails = [name !== category && category, quantity > 1 && `×${quantity}`].filter(
+    Boolean,
+  );
   const ruleDetails = [
     item.source_url ? item.authority : t('rule.unverified'),
     updatedAt && t('rule.updatedAt', { date: formatDate(updatedAt, language) }),
@@ -32,8 +36,8 @@ export function CheckedItemCard({ item }: { item: CheckedItem }) {
       <View accessible>
         <RowContent
           leading={<IconTile icon={categoryIcons[item.category]} />}
-          title={capitalizeFirstWord(item.name)}
-          subtitle={quantity > 1 ? `${category} · ×${quantity}` : category}
+          title={name}
+          subtitle={itemDetails.join(' · ')}
           badge={<VerdictChip verdict={item.verdict} />}
         />
       </View>

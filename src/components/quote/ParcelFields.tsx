@@ -45,7 +45,14 @@ export function ParcelFields({ form, submit }: Pick<QuoteForm, 'form' | 'submit'
           className="min-w-32 flex-1"
         />
       </FieldRow>
-      <Field label={t('form.dimensions')} error={translateFieldError(sideError)}>
+      <Field
+        label={t('form.dimensions')}
+        error={
+          sideError?.message === 'required'
+            ? t('form.incompleteDimensions')
+            : translateFieldError(sideError)
+        }
+      >
         <View className="flex-row gap-1">
           {SIDES.map((side, index) => {
             const nextSide = SIDES[index + 1];

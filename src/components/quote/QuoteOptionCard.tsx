@@ -12,6 +12,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { formatVnd, formatWeightKg } from '@/domain/format/formatNumber';
 import { useLanguage } from '@/i18n/useLanguage';
+import { useIsTextLarge } from '@/theme/useFontScale';
 
 /** On a narrower screen the icon is hidden, so that the name and the price share a line. */
 const MIN_WIDTH_WITH_ICON = 360;
@@ -60,8 +61,11 @@ export function QuoteOptionCard({ option, isSelected, onPress }: QuoteOptionCard
 }
 
 function WrappingRow({ children }: { children: ReactNode }) {
+  const isStacked = useIsTextLarge();
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
+    <View
+      className={`gap-x-2 gap-y-0.5 ${isStacked ? 'items-start' : 'flex-row flex-wrap items-center justify-between'}`}
+    >
       {children}
     </View>
   );

@@ -95,6 +95,7 @@ export function RuleEditor({ scope, subject, rule }: RuleEntry & { scope: string
           control={control}
           name="authority"
           label={t('rules.authority')}
+          hint={t('rules.authorityHint')}
           autoComplete="off"
           returnKeyType="next"
           submitBehavior="submit"

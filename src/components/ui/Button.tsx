@@ -6,11 +6,12 @@ import { usePalette } from '@/theme/usePalette';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
+// Every pill has a border, so that pills side by side are equally high at any font scale.
 const VARIANTS = {
-  primary: { className: 'bg-primary-fill px-5', color: 'onFill' },
+  primary: { className: 'border border-primary-fill bg-primary-fill px-4', color: 'onFill' },
   secondary: { className: 'border border-border bg-surface px-4', color: 'text' },
-  destructive: { className: 'bg-danger-fill px-5', color: 'onFill' },
-  onHero: { className: 'bg-on-fill px-5', color: 'heroStart' },
+  destructive: { className: 'border border-danger-fill bg-danger-fill px-4', color: 'onFill' },
+  onHero: { className: 'border border-on-fill bg-on-fill px-4', color: 'heroStart' },
   text: { className: 'min-w-11', color: 'primary' },
   destructiveText: { className: 'min-w-11', color: 'danger' },
 } as const;

@@ -45,7 +45,7 @@ export const addresses: Translation<typeof source> = {
     region: 'State/region',
     postcode: 'Postcode',
     optional: 'If any',
-    invalidPostcode: 'Use the format {{example}}.',
+    invalidPostcode: 'Enter a postcode like {{example}}.',
     receiverName: 'Receiver’s name',
     receiverPhone: 'Receiver’s phone',
     senderName: 'Sender’s name',

@@ -9,6 +9,7 @@ export const quote: Translation<typeof source> = {
     weight: 'Total weight',
     packages: 'Packages',
     dimensions: 'Size of each package, cm (optional)',
+    incompleteDimensions: 'Enter all three sides, or leave them all empty.',
     length: 'Length',
     width: 'Width',
     height: 'Height',

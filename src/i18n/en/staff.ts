@@ -138,6 +138,7 @@ export const staff: Translation<typeof source> = {
     noteEn: 'English',
     source: 'Source',
     authority: 'Authority',
+    authorityHint: 'A prefilled name is translated for senders who use Vietnamese.',
     sourceUrl: 'Source link',
     sourceHint: 'Without a link, senders see the rule as not verified.',
     preview: 'Senders will see',

@@ -6,6 +6,7 @@ export const quote = {
     weight: 'Tổng cân nặng',
     packages: 'Số kiện',
     dimensions: 'Kích thước mỗi kiện, cm (nếu có)',
+    incompleteDimensions: 'Hãy nhập đủ ba chiều, hoặc để trống cả ba.',
     length: 'Dài',
     width: 'Rộng',
     height: 'Cao',
@@ -26,7 +27,7 @@ export const quote = {
   weightBasis: {
     actual: 'Cước tính theo cân nặng thực {{weight}}.',
     volumetric:
-      'Thùng cồng kềnh nên cước {{mode}} tính theo {{weight}} quy đổi; thùng nhỏ hơn sẽ rẻ hơn.',
+      'Thùng cồng kềnh nên cước tính theo {{weight}} quy đổi ({{mode}}); thùng nhỏ hơn sẽ rẻ hơn.',
     minimum: 'Cước {{mode}} tính tối thiểu {{weight}}.',
   },
   unserved: {

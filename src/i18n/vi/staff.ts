@@ -134,6 +134,7 @@ export const staff = {
     noteEn: 'Tiếng Anh',
     source: 'Nguồn',
     authority: 'Cơ quan ban hành',
+    authorityHint: 'Tên tiếng Anh có sẵn sẽ được dịch cho khách dùng tiếng Việt.',
     sourceUrl: 'Liên kết nguồn',
     sourceHint: 'Thiếu liên kết thì khách thấy “Chưa được kiểm chứng”.',
     preview: 'Khách sẽ thấy',
