@@ -1394,6 +1394,7 @@ components:
             scope: { type: string }
             category: { $ref: '#/components/schemas/Category' }
             item_kind: { type: string, description: Absent on a category rule. }
+            authority_vi: { type: string, description: The authority as senders read it in Vietnamese. }
             updated_at: { type: string, format: date-time }
             updated_by: { type: string, description: "The consultant's name; absent on a bundled rule." }
     CustomsRuleList:

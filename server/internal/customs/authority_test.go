@@ -22,6 +22,11 @@ func TestLocalize_KeepsAnUnlistedAuthority(t *testing.T) {
 	assert.Equal(t, "Hải quan Lào", Finding{Authority: "Hải quan Lào"}.Localize(api.LanguageVi).Authority)
 }
 
+func TestConvertRule_AddsTheVietnameseAuthority(t *testing.T) {
+	t.Parallel()
+	assert.Equal(t, "Hải quan Nhật Bản", convertRule(rule{Authority: "Japan Customs"}, "").AuthorityVi)
+}
+
 func TestBundledTables_TranslateTheAuthorityOfEachSourcedRule(t *testing.T) {
 	t.Parallel()
 	rules, err := readBundledRules()

@@ -121,16 +121,17 @@ func isWebURL(value string) bool {
 
 func convertRule(stored rule, authorName string) api.CustomsRule {
 	converted := api.CustomsRule{
-		Scope:     stored.Scope,
-		Category:  stored.Category,
-		ItemKind:  stored.ItemKind,
-		Verdict:   stored.Verdict,
-		NoteVi:    stored.NoteVi,
-		NoteEn:    stored.NoteEn,
-		Authority: stored.Authority,
-		SourceURL: stored.SourceURL,
-		UpdatedAt: stored.UpdatedAt,
-		UpdatedBy: authorName,
+		Scope:       stored.Scope,
+		Category:    stored.Category,
+		ItemKind:    stored.ItemKind,
+		Verdict:     stored.Verdict,
+		NoteVi:      stored.NoteVi,
+		NoteEn:      stored.NoteEn,
+		Authority:   stored.Authority,
+		AuthorityVi: localizeAuthority(stored.Authority, api.LanguageVi),
+		SourceURL:   stored.SourceURL,
+		UpdatedAt:   stored.UpdatedAt,
+		UpdatedBy:   authorName,
 	}
 	if stored.ItemKind != "" {
 		converted.Category = api.CategoryOther // A staff rule outlives a kind that an upgrade removes.

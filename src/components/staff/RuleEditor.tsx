@@ -12,7 +12,6 @@ import {
   ALL_DESTINATIONS,
   type RuleEntry,
   ruleFormSchema,
-  type RuleSubject,
   type RuleValues,
   toRuleValues,
 } from '@/domain/staff/customsRule';
@@ -115,18 +114,20 @@ export function RuleEditor({ scope, subject, rule }: RuleEntry & { scope: string
         />
       </Card>
       <SectionHeader title={t('rules.preview')} />
-      <RulePreview subject={subject} control={control} />
+      <RulePreview subject={subject} rule={rule} control={control} />
       {rule && <LastEdit record={rule} />}
     </EditorScreen>
   );
 }
 
-function RulePreview({ subject, control }: { subject: RuleSubject; control: Control<RuleValues> }) {
+function RulePreview({ subject, rule, control }: RuleEntry & { control: Control<RuleValues> }) {
   const language = useLanguage();
-  const [verdict, note, authority, sourceUrl] = useWatch({
+  const [verdict, note, typedAuthority, sourceUrl] = useWatch({
     control,
     name: ['verdict', `note_${language}`, 'authority', 'source_url'],
   });
+  const isTranslated = language === 'vi' && typedAuthority === rule?.authority;
+  const authority = isTranslated ? rule.authority_vi : typedAuthority;
   return (
     <CheckedItemCard
       item={{ ...subject, verdict, note, authority, source_url: sourceUrl.trim() }}
