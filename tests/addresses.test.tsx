@@ -67,9 +67,7 @@ describe('the address form', () => {
     await typeText(POSTCODE, '12');
     await pressButton('Lưu địa chỉ');
 
-    expect(
-      await screen.findByText(/^Hãy nhập mã bưu chính theo mẫu \d{3}-\d{4}\.$/),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText(/^Hãy nhập mã bưu chính như \d{3}-\d{4}\.$/)).toBeOnTheScreen();
     expect(screen.getByLabelText(POSTCODE)).toHaveDisplayValue('12');
   });
 

@@ -107,7 +107,7 @@ Feature: Quote and booking
     And I type "1-2-3 Umeda" into "Số nhà, tên đường"
     And I type "12" into "Mã bưu chính"
     And I press "Tiếp tục"
-    Then I see text containing "Hãy nhập mã bưu chính theo mẫu"
+    Then I see text containing "Hãy nhập mã bưu chính như"
     And I do not see text containing "Có mục chưa đúng"
 
   Scenario: A receiver's phone from another country is refused at the contact step

@@ -95,7 +95,12 @@ export function CityField({ address, countryCode, isSender }: CityFieldProps) {
                 <MatchText text={place.city} query={searchText} />{' '}
                 <MatchText text={place.postcode ?? ''} query={searchText} />
               </Text>
-              <Text variant="caption" color="textMuted" numberOfLines={1} className="max-w-[40%]">
+              <Text
+                variant="caption"
+                color="textMuted"
+                numberOfLines={2}
+                className="max-w-[40%] text-right"
+              >
                 {place.region}
               </Text>
             </SuggestionRow>

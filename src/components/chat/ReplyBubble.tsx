@@ -37,6 +37,7 @@ export const ReplyBubble = memo(function ReplyBubble({ reply, onBook }: ReplyBub
   const status = liveReply ? 'streaming' : reply.status;
   const isStreaming = status === 'streaming';
   const hasContent = text !== '' || cards.length > 0;
+  const hasBubble = hasContent || isStreaming;
 
   // Only a reply that completes on screen is announced, not the history.
   const [hasStreamed, setHasStreamed] = useState(false);
@@ -47,11 +48,11 @@ export const ReplyBubble = memo(function ReplyBubble({ reply, onBook }: ReplyBub
 
   return (
     <View className="flex-row gap-1.5">
-      <View className="pt-2">
+      <View className={hasBubble ? 'pt-2' : ''}>
         <Mascot size={34} mood={MASCOT_MOODS[status]} isStatic={!isStreaming} />
       </View>
       <View className="flex-1 gap-2">
-        {(hasContent || isStreaming) && (
+        {hasBubble && (
           <View
             className={`gap-2 rounded-[18px] rounded-tl-md border border-border bg-surface px-3.5 py-2.5 ${hasContent ? '' : 'self-start'}`}
           >

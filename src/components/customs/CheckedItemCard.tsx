@@ -74,7 +74,7 @@ function SourceLink({ url }: { url: string }) {
       role="link"
       aria-label={`${t('rule.source')} ${site}`}
       onPress={() => openUrl(url, t('rule.openFailed', { site }))}
-      className="-my-2.5 min-h-11 flex-row items-center gap-1 active:opacity-60"
+      className="-my-2.5 min-h-11 flex-row items-center gap-1 py-2.5 active:opacity-60"
     >
       <Text variant="caption" color="textMuted">
         {t('rule.source')}

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { getCountryName } from '@/domain/country';
 import { useLanguage } from '@/i18n/useLanguage';
 
-const MAX_WIDTH_RATIO = 0.42;
+const MAX_WIDTH_RATIO = 0.45;
 
 export function DestinationBadge({ countryCode }: { countryCode: string }) {
   const language = useLanguage();

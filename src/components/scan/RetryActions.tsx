@@ -22,23 +22,13 @@ interface RetryActionsProps {
 export function RetryActions({ errorCode = '', onRetry, onRetake }: RetryActionsProps) {
   const { t } = useTranslation(['scan', 'common']);
   const isOffline = useIsOffline();
+  const retake = { icon: Camera, label: t('actions.retake'), onPress: onRetake };
+  const retry = { icon: RefreshCw, label: t('common:actions.retry'), onPress: onRetry };
   const isPhotoError = PHOTO_ERROR_CODES.includes(errorCode);
   return (
     <ButtonRow>
-      <Button
-        variant={isPhotoError ? 'primary' : 'secondary'}
-        icon={Camera}
-        label={t('actions.retake')}
-        isDisabled={isOffline}
-        onPress={onRetake}
-      />
-      <Button
-        variant={isPhotoError ? 'secondary' : 'primary'}
-        icon={RefreshCw}
-        label={t('common:actions.retry')}
-        isDisabled={isOffline}
-        onPress={onRetry}
-      />
+      <Button variant="secondary" isDisabled={isOffline} {...(isPhotoError ? retry : retake)} />
+      <Button isDisabled={isOffline} {...(isPhotoError ? retake : retry)} />
     </ButtonRow>
   );
 }

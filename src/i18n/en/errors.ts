@@ -60,7 +60,7 @@ export const errors: Translation<typeof source> = {
   mode_unavailable: 'This service is not available there. Choose another.',
   scan_not_done: 'This scan did not finish. Scan again or remove it.',
   scan_destination_mismatch: 'This scan is for another country. Scan again or remove it.',
-  transit_range_inverted: 'Fastest is more days than Slowest. Correct one of them.',
+  transit_range_inverted: 'The fastest time is longer than the slowest. Correct one of them.',
   required: 'Fill in this field.',
   invalid: 'This does not look right. Check it again.',
   too_long: 'This is too long. Shorten it.',

@@ -42,7 +42,7 @@ export const addresses = {
     region: 'Bang, tỉnh',
     postcode: 'Mã bưu chính',
     optional: 'Nếu có',
-    invalidPostcode: 'Hãy nhập mã bưu chính theo mẫu {{example}}.',
+    invalidPostcode: 'Hãy nhập mã bưu chính như {{example}}.',
     receiverName: 'Tên người nhận',
     receiverPhone: 'Số điện thoại người nhận',
     senderName: 'Tên người gửi',
