@@ -98,6 +98,7 @@ describeScreens('staff', {
   async 'order edited'(context) {
     const page = await openOrder(context, { status: 'reviewing' });
     await fillField(page, context.t('staff:order.price.label'), '185500000');
+    await page.locator(':focus').blur();
     return scrollToText(page, context.t('staff:order.update'));
   },
   async 'order conflict'(context) {

@@ -23,6 +23,12 @@ export function getChromiumLaunchOptions(): LaunchOptions {
   }
   return {
     executablePath,
-    args: ['--disable-background-networking', '--disable-gpu', '--no-pings'],
+    args: [
+      '--disable-background-networking',
+      '--disable-gpu',
+      '--no-pings',
+      // A phone positions glyphs at fractions of a point; hinting rounds each to a pixel.
+      '--font-render-hinting=none',
+    ],
   };
 }

@@ -61,6 +61,9 @@ export const test = baseTest.extend<{ openApp(options?: OpenAppOptions): Promise
       },
     );
 
+    // A polling screen can be inside a route handler when its context closes.
+    const pages = contexts.flatMap((context) => context.pages());
+    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(contexts.map((context) => context.close()));
     baseTest.expect(pageErrors).toEqual([]);
   },
