@@ -239,5 +239,5 @@ Feature: Quote and booking
 
     Examples:
       | problem             | message                        |
-      | gone                | Giá mới vẫn là 830.000 ₫       |
+      | gone                | Giá vẫn là 830.000 ₫       |
       | for another country | Giá mới là 830.000 ₫ (trước đó |

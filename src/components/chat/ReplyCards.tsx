@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { MessageCard, Quote, QuoteOption } from '@/api/generated';
 import { Flag } from '@/components/country/Flag';
 import { CheckedItemCard } from '@/components/customs/CheckedItemCard';
+import { useWeightExplanation } from '@/components/quote/useWeightExplanation';
 import { formatTransitDays } from '@/components/shipping/formatTransitDays';
 import { modeAppearances } from '@/components/shipping/modeAppearances';
 import { Button } from '@/components/ui/Button';
@@ -66,6 +67,8 @@ function QuoteCard({ quote, onBook }: { quote: Quote; onBook: (quote: Quote) => 
   const { t } = useTranslation(['chat', 'common']);
   const language = useLanguage();
   const country = getCountryName(quote.destination_code, language);
+  const weightExplanation = useWeightExplanation(quote);
+  const isPricedAsWeighed = quote.options.every(({ weight_basis }) => weight_basis === 'actual');
   const summary = [
     country,
     formatWeightKg(quote.weight_kg, language),
@@ -82,6 +85,11 @@ function QuoteCard({ quote, onBook }: { quote: Quote; onBook: (quote: Quote) => 
       {quote.options.map((option) => (
         <OptionRow key={option.mode} option={option} />
       ))}
+      {!isPricedAsWeighed && (
+        <Text variant="caption" color="textMuted">
+          {weightExplanation}
+        </Text>
+      )}
       {quote.options.length > 0 ? (
         <Button size="small" label={t('cards.book')} onPress={() => onBook(quote)} />
       ) : (

@@ -41,7 +41,7 @@ export function NotificationCard({ notification, onPress }: NotificationCardProp
           {body}
         </Text>
         <View className="flex-row items-center justify-between">
-          <Text variant="badge" weight="regular" color="textMuted">
+          <Text variant="caption" color="textMuted">
             {time}
           </Text>
           {isUnread && <View className="size-2.5 rounded-full bg-primary" />}

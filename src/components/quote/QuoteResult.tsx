@@ -4,7 +4,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { Mode, Quote, WeightBasis } from '@/api/generated';
+import type { Mode, Quote } from '@/api/generated';
 import { zMode } from '@/api/generated/zod.gen';
 import { Appear } from '@/components/ui/Appear';
 import { Banner } from '@/components/ui/Banner';
@@ -16,11 +16,11 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { getCountryName } from '@/domain/country';
-import { formatWeightKg } from '@/domain/format/formatNumber';
 import { translateError } from '@/i18n/translateError';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { QuoteOptionCard, UnavailableModeCard } from './QuoteOptionCard';
+import { useWeightExplanation } from './useWeightExplanation';
 
 interface QuoteOptionsProps {
   quote: Quote;
@@ -47,6 +47,7 @@ export function QuoteResult({ quote, isLoading, errorCode, ...optionProps }: Quo
 function QuoteOptions({ quote, selectedMode, onSelect }: QuoteOptionsProps) {
   const { t } = useTranslation(['quote', 'common']);
   const language = useLanguage();
+  const weightExplanation = useWeightExplanation(quote);
   const isServed = quote.options.length > 0;
   const unservedTitle = t('unserved.title', {
     country: getCountryName(quote.destination_code, language),
@@ -62,7 +63,7 @@ function QuoteOptions({ quote, selectedMode, onSelect }: QuoteOptionsProps) {
     <>
       {isServed ? (
         <>
-          <WeightExplanation quote={quote} />
+          <Banner icon={Box} message={weightExplanation} />
           <SectionHeader
             title={t('options')}
             trailing={<StatusChip label={t('common:estimate')} />}
@@ -106,22 +107,4 @@ function QuoteOptions({ quote, selectedMode, onSelect }: QuoteOptionsProps) {
       )}
     </>
   );
-}
-
-/** Names the weight that sets the prices, and a service's minimum where it applies. */
-function WeightExplanation({ quote }: { quote: Quote }) {
-  const { t } = useTranslation(['quote', 'common']);
-  const language = useLanguage();
-  const findOption = (basis: WeightBasis) =>
-    quote.options.find(({ weight_basis }) => weight_basis === basis);
-  const options = [findOption('volumetric') ?? findOption('actual'), findOption('minimum')];
-  const sentences = options
-    .filter((option) => option !== undefined)
-    .map(({ mode, weight_basis, min_kg, chargeable_kg }) =>
-      t(`weightBasis.${weight_basis}`, {
-        mode: t(`common:mode.${mode}`).toLowerCase(),
-        weight: formatWeightKg(weight_basis === 'minimum' ? min_kg : chargeable_kg, language),
-      }),
-    );
-  return <Banner icon={Box} message={sentences.join(' ')} />;
 }

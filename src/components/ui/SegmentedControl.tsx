@@ -1,5 +1,7 @@
 import { Pressable, View } from 'react-native';
 
+import { useIsTextLarge } from '@/theme/useFontScale';
+
 import { playHaptic } from './haptics';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -17,11 +19,12 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const isStacked = useIsTextLarge() && options.length > 2;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className="flex-row flex-wrap rounded-hero bg-surface-muted px-[3px]"
+      className={`rounded-hero bg-surface-muted px-[3px] ${isStacked ? '' : 'flex-row flex-wrap'}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

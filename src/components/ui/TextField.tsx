@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { countCharacters } from '@/domain/text';
+import { useFontScale } from '@/theme/useFontScale';
 
 import { Field, FieldBox, type FieldProps } from './Field';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
+
+const MAX_MULTILINE_HEIGHT = 176;
 
 export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style' | 'textAlign'> {
   icon?: IconComponent;
@@ -43,7 +46,8 @@ export function TextField({
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const sizeClassName = inputProps.multiline ? 'my-2 max-h-44 min-h-20 py-1' : 'min-h-12 py-2';
+  const maxHeight = MAX_MULTILINE_HEIGHT * useFontScale();
+  const sizeClassName = inputProps.multiline ? 'my-2 min-h-20 py-1' : 'min-h-12 py-2';
 
   return (
     <Field
@@ -67,7 +71,7 @@ export function TextField({
           secureTextEntry={secureTextEntry && !isRevealed}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 ${isCentered ? 'px-0' : 'px-3.5'} ${sizeClassName}`}
-          style={isCentered && { textAlign: 'center' }}
+          style={[{ maxHeight }, isCentered && { textAlign: 'center' }]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -88,7 +88,7 @@ export const booking: Translation<typeof source> = {
     estimate: 'Estimate',
     newPriceTitle: 'The earlier quote is no longer valid',
     newPrice: 'The new price is {{price}} (it was {{previousPrice}}). Check it and confirm again.',
-    samePrice: 'The new price is still {{price}}. Confirm again.',
+    samePrice: 'The price is still {{price}}. Confirm again.',
     partners:
       'Logistics partners carry the goods. Gửi Xa gives reference information and estimates; a consultant confirms the price after weighing.',
     confirm: 'Confirm booking',

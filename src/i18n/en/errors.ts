@@ -66,5 +66,5 @@ export const errors: Translation<typeof source> = {
   too_long: 'This is too long. Shorten it.',
   too_short: 'This is too short. Add more.',
   invalid_number: 'This is not a valid number. Check the digits, points and commas.',
-  ambiguous_number: 'This number can be read two ways. Type it like 2.5 or 2500.',
+  ambiguous_number: 'This number can be read two ways. Type it like 1.5 or 1000.',
 };

@@ -85,7 +85,7 @@ export const booking = {
     estimate: 'Cước ước tính',
     newPriceTitle: 'Báo giá cũ không còn dùng được',
     newPrice: 'Giá mới là {{price}} (trước đó {{previousPrice}}). Hãy xem rồi xác nhận lại.',
-    samePrice: 'Giá mới vẫn là {{price}}. Hãy xác nhận lại.',
+    samePrice: 'Giá vẫn là {{price}}. Hãy xác nhận lại.',
     partners:
       'Hàng do đối tác của Gửi Xa vận chuyển. Gửi Xa cung cấp thông tin tham khảo và giá ước tính; tư vấn viên sẽ chốt giá sau khi cân hàng.',
     confirm: 'Xác nhận tạo đơn',

@@ -72,5 +72,5 @@ export const errors = {
   too_long: 'Nội dung dài quá. Hãy viết ngắn lại.',
   too_short: 'Nội dung ngắn quá. Hãy nhập thêm.',
   invalid_number: 'Số chưa đúng. Hãy kiểm tra chữ số, dấu chấm và dấu phẩy.',
-  ambiguous_number: 'Số này có hai cách hiểu. Hãy nhập dạng 2,5 hoặc 2500.',
+  ambiguous_number: 'Số này có hai cách hiểu. Hãy nhập dạng 1,5 hoặc 1000.',
 } as const satisfies Record<ErrorCode | FieldErrorCode | ClientErrorCode, string>;
