@@ -116,7 +116,7 @@ function PostalFields({ address, countryCode }: { address: AddressBinding; count
         control={address.control}
         name={address.getPath('postcode')}
         label={t('form.postcode')}
-        placeholder={example ?? (destination && t('form.optional'))}
+        placeholder={destination && !example ? t('form.optional') : undefined}
         isErrorHidden
         className="flex-1"
         keyboardType={example && /^[\d -]+$/.test(example) ? 'numbers-and-punctuation' : 'default'}

@@ -60,12 +60,14 @@ export const DeclarationEditor = memo(function DeclarationEditor({
   return (
     <>
       <ListCard>
-        <SwitchRow
-          label={t('declaration.title')}
-          description={t('declaration.hint')}
-          value={toggle.value}
-          onChange={toggleDeclaration}
-        />
+        <View className="py-1">
+          <SwitchRow
+            label={t('declaration.title')}
+            description={t('declaration.hint')}
+            value={toggle.value}
+            onChange={toggleDeclaration}
+          />
+        </View>
       </ListCard>
       {toggle.value && (
         <>

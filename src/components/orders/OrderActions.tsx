@@ -58,7 +58,7 @@ export function OrderActions({ order, onRebook, onContact }: OrderActionsProps) 
       }
     : {
         title: t('cancel.title'),
-        message: t('cancel.message', { code: order.code }),
+        message: t('cancel.message'),
         confirmLabel: t('cancel.confirm'),
         cancelLabel: t('cancel.keep'),
         onConfirm: confirmCancellation,

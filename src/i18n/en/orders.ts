@@ -88,7 +88,7 @@ export const orders: Translation<typeof source> = {
   cancel: {
     action: 'Cancel order',
     title: 'Cancel this order?',
-    message: 'The consultant will stop working on {{code}}. You can rebook it at any time.',
+    message: 'The consultant will stop working on this order. You can rebook it at any time.',
     confirm: 'Yes, cancel it',
     keep: 'Keep order',
     done: 'Order {{code}} cancelled',

@@ -85,7 +85,7 @@ export const orders = {
   cancel: {
     action: 'Huỷ đơn',
     title: 'Bạn muốn huỷ đơn?',
-    message: 'Tư vấn viên sẽ ngừng xử lý đơn {{code}}. Khi cần gửi, bạn vẫn có thể đặt lại.',
+    message: 'Tư vấn viên sẽ ngừng xử lý đơn này. Khi cần gửi, bạn vẫn có thể đặt lại.',
     confirm: 'Huỷ đơn này',
     keep: 'Giữ đơn',
     done: 'Đã huỷ đơn {{code}}',
