@@ -71,14 +71,12 @@ function CameraContent({ onClose, onCapture }: Omit<CameraCaptureProps, 'isOpen'
   return (
     <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <View className="flex-row items-center gap-3 px-4 py-3">
-        <View className="rounded-full bg-white/30">
-          <IconButton
-            variant="overlay"
-            icon={X}
-            label={t('common:actions.close')}
-            onPress={onClose}
-          />
-        </View>
+        <IconButton
+          variant="overlay"
+          icon={X}
+          label={t('common:actions.close')}
+          onPress={onClose}
+        />
         <Text weight="medium" color="onFill" maxFontScale={1.3} className="flex-1">
           {t(isLive ? 'camera.hint' : 'camera.title')}
         </Text>

@@ -78,15 +78,13 @@ export function CameraView({
       </View>
       <Appear>
         <View className="flex-row items-center justify-evenly py-5">
-          <View className="rounded-full bg-white/30">
-            <IconButton
-              variant="overlay"
-              icon={Images}
-              label={t('camera.gallery')}
-              isDisabled={isBusy}
-              onPress={onOpenGallery}
-            />
-          </View>
+          <IconButton
+            variant="overlay"
+            icon={Images}
+            label={t('camera.gallery')}
+            isDisabled={isBusy}
+            onPress={onOpenGallery}
+          />
           <Pressable
             role="button"
             aria-label={t('camera.shutter')}
@@ -99,14 +97,12 @@ export function CameraView({
               {isBusy && <ActivityIndicator aria-hidden color={palette.heroStart} />}
             </View>
           </Pressable>
-          <View className="rounded-full bg-white/30">
-            <IconButton
-              variant={isTorchOn ? 'primary' : 'overlay'}
-              icon={isTorchOn ? Zap : ZapOff}
-              label={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
-              onPress={toggleTorch}
-            />
-          </View>
+          <IconButton
+            variant={isTorchOn ? 'primary' : 'overlay'}
+            icon={isTorchOn ? Zap : ZapOff}
+            label={t(isTorchOn ? 'camera.turnTorchOff' : 'camera.turnTorchOn')}
+            onPress={toggleTorch}
+          />
         </View>
       </Appear>
     </>

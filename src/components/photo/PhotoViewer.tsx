@@ -34,10 +34,7 @@ export function PhotoViewer({ source, onClose }: PhotoViewerProps) {
       <GestureHandlerRootView>
         <ZoomableImage source={source} label={t('photo.label')} />
       </GestureHandlerRootView>
-      <View
-        className="absolute left-4 rounded-full bg-white/30"
-        style={{ top: insets.top + spacing.gap }}
-      >
+      <View className="absolute left-4" style={{ top: insets.top + spacing.gap }}>
         <IconButton
           variant="overlay"
           icon={X}

@@ -6,7 +6,8 @@ const VARIANTS = {
   outlined: { className: 'border border-border bg-surface', color: 'text' },
   primary: { className: 'bg-primary-fill', color: 'onFill' },
   plain: { className: '', color: 'textMuted' },
-  overlay: { className: 'bg-black/50', color: 'onFill' },
+  // Grey, so that it shows on a black screen as well as on a photo.
+  overlay: { className: 'bg-neutral-700/65', color: 'onFill' },
 } as const;
 
 interface IconButtonProps {
