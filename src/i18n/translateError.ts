@@ -16,11 +16,17 @@ export function translateError(error: unknown): string {
   return i18n.t(isKeyOf(errors, code) ? code : 'unknown', { ns: 'errors' });
 }
 
-/** Translates a form error whose `message` is a code, naming the bound in `types.limit`, if any. */
+/**
+ * Translates a form error whose `message` is a code, naming the bound in `types.limit`, if any.
+ * `messagesByCode` holds a field's own messages, which take precedence.
+ */
 export function translateFieldError(
   error: Pick<FieldError, 'message' | 'types'> | undefined,
+  messagesByCode: Record<string, string> = {},
 ): string | undefined {
   if (!error) return undefined;
+  const ownMessage = error.message && messagesByCode[error.message];
+  if (ownMessage) return ownMessage;
   const limit = error.types?.limit;
   if (limit && isKeyOf(common.limit, error.message)) {
     return i18n.t(`limit.${error.message}`, { limit: formatNumber(Number(limit), getLanguage()) });

@@ -74,11 +74,7 @@ function DestinationField({ address }: { address: AddressBinding }) {
       destinations={destinations}
       value={field.value}
       onChange={changeCountry}
-      error={
-        fieldState.error?.message === 'required'
-          ? t('form.countryRequired')
-          : translateFieldError(fieldState.error)
-      }
+      error={translateFieldError(fieldState.error, { required: t('form.countryRequired') })}
     />
   );
 }

@@ -47,11 +47,7 @@ export function ParcelFields({ form, submit }: Pick<QuoteForm, 'form' | 'submit'
       </FieldRow>
       <Field
         label={t('form.dimensions')}
-        error={
-          sideError?.message === 'required'
-            ? t('form.incompleteDimensions')
-            : translateFieldError(sideError)
-        }
+        error={translateFieldError(sideError, { required: t('form.incompleteDimensions') })}
       >
         <View className="flex-row gap-1">
           {SIDES.map((side, index) => {

@@ -37,7 +37,7 @@ export function FieldRow<Values extends FieldValues, Output>({
     <Field
       label={(invalidName && labels[invalidName]) ?? ''}
       isLabelHidden
-      error={errorMessages?.[error?.message ?? ''] ?? translateFieldError(error)}
+      error={translateFieldError(error, errorMessages)}
     >
       <View className="flex-row gap-3">{children}</View>
     </Field>

@@ -36,7 +36,7 @@ export function FormTextField<Values extends FieldValues, Output>({
         onChangeText?.(text);
       }}
       onBlur={onBlur}
-      error={errorCode && (errorMessages?.[errorCode] ?? translateFieldError(fieldState.error))}
+      error={errorCode && translateFieldError(fieldState.error, errorMessages)}
       {...textFieldProps}
     />
   );
